@@ -1,0 +1,9 @@
+export const SEOUL_REGION_CODE = '11';
+
+// A dong code starts with its district's code, which starts with its region's code.
+export const REGION_CODE_LENGTH = 2;
+export const DISTRICT_CODE_LENGTH = 5;
+export const DONG_CODE_LENGTH = 8;
+
+/** Dokdo is smaller than a pixel on a national map, so those maps mark it with a dot. */
+export const DOKDO_LOCATION = { lat: 37.2417, lng: 131.8653 };

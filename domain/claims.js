@@ -1,0 +1,58 @@
+import { SEOUL_REGION_CODE } from '../constants/areas.js';
+import { listDongCodes, listRegionCodes } from './areas/areaCatalog.js';
+import { compareVisits, isVisit } from './visits.js';
+
+/**
+ * Returns a Map of dong or region code to `{ areaCode, firstPlaceId, firstVisitedAt, visitCount }`
+ * for every area that has a non-deleted visit.
+ */
+export function computeClaims(places) {
+  const tallies = new Map();
+
+  function countVisit(areaCode, visit) {
+    const tally = tallies.get(areaCode);
+    if (!tally) {
+      tallies.set(areaCode, { firstVisit: visit, visitCount: 1 });
+      return;
+    }
+    tally.visitCount += 1;
+    if (compareVisits(visit, tally.firstVisit) < 0) {
+      tally.firstVisit = visit;
+    }
+  }
+
+  for (const place of places) {
+    if (isVisit(place) && place.dongCode) {
+      countVisit(place.dongCode, place);
+      countVisit(place.regionCode, place);
+    }
+  }
+
+  const claims = new Map();
+  tallies.forEach(({ firstVisit, visitCount }, areaCode) => {
+    claims.set(areaCode, {
+      areaCode,
+      firstPlaceId: firstVisit.id,
+      firstVisitedAt: firstVisit.visitedAt,
+      visitCount,
+    });
+  });
+  return claims;
+}
+
+/** Returns `{ claimedCount, totalCount, ratio }` for `areaCodes`. */
+export function computeProgress(claims, areaCodes) {
+  const claimedCount = areaCodes.filter((areaCode) => claims.has(areaCode)).length;
+  return { claimedCount, totalCount: areaCodes.length, ratio: claimedCount / areaCodes.length };
+}
+
+/** Lists the areas that a layer counts: Seoul's dongs for `seoul`, the regions for `korea`. */
+export function listLayerAreaCodes(layer) {
+  return layer === 'seoul' ? listDongCodes(SEOUL_REGION_CODE) : listRegionCodes();
+}
+
+/** Returns the shade step of `claim`: 0 when undefined, 1 for one visit, 2 for 2 to 4, else 3. */
+export function getShadeStep(claim) {
+  const visitCount = claim?.visitCount ?? 0;
+  return visitCount >= 5 ? 3 : Math.min(visitCount, 2);
+}

@@ -1,0 +1,36 @@
+import { compareVisits, isVisit, isWish } from './visits.js';
+
+function describeVenue(venueId, places) {
+  const visits = places.filter(isVisit).sort((first, second) => compareVisits(second, first));
+  const wish = places.find(isWish) ?? null;
+  return {
+    venueId,
+    visits,
+    wish,
+    place: visits[0] ?? wish,
+    stars: visits.find((visit) => visit.stars !== null)?.stars ?? null,
+    grade: visits.find((visit) => visit.grade !== null)?.grade ?? null,
+    michelinId: places.find((place) => place.michelinId !== null)?.michelinId ?? null,
+  };
+}
+
+/**
+ * Returns a Map of venueId to `{ venueId, visits, wish, place, stars, grade, michelinId }`.
+ * `visits` is newest first, `place` is the newest visit or else the wish, and `stars` and `grade`
+ * come from the newest visit that has them.
+ */
+export function groupVenues(places) {
+  const placesByVenueId = new Map();
+  for (const place of places) {
+    if (!place.deleted) {
+      const venuePlaces = placesByVenueId.get(place.venueId) ?? [];
+      venuePlaces.push(place);
+      placesByVenueId.set(place.venueId, venuePlaces);
+    }
+  }
+  const venues = new Map();
+  placesByVenueId.forEach((venuePlaces, venueId) => {
+    venues.set(venueId, describeVenue(venueId, venuePlaces));
+  });
+  return venues;
+}
