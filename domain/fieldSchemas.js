@@ -1,5 +1,6 @@
 // Field rules shared by records and forms. An error message is a translation key, optionally
 // followed by `|` and the limit that the translation interpolates.
+import { maxTime } from 'date-fns/constants';
 import { z } from 'zod';
 import { MAX_ID_LENGTH, MAX_NICKNAME_LENGTH } from '../constants/limits.js';
 import { normalizeText } from '../utils/text.js';
@@ -22,7 +23,7 @@ export const idSchema = z
   .max(MAX_ID_LENGTH)
   .regex(/^[\w-]+$/);
 export const calendarDateSchema = z.iso.date('common:validation.dateRequired');
-export const epochMillisecondsSchema = z.int().min(0);
+export const epochMillisecondsSchema = z.int().min(0).max(maxTime);
 export const dongCodeSchema = z.string().regex(/^\d{8}$/);
 export const regionCodeSchema = z.string().regex(/^\d{2}$/);
 export const nicknameSchema = createRequiredTextSchema(

@@ -1,0 +1,76 @@
+import { buildCouplePath, buildRecordPath, buildUserPath } from '../../domain/documentPaths.js';
+import { calendarDateSchema, nicknameSchema } from '../../domain/fieldSchemas.js';
+import { getNextUpdatedAt } from '../../domain/merge.js';
+import { RECORD_SCHEMAS } from '../../domain/recordSchemas.js';
+import { selectCoupleId } from './selectors.js';
+
+/**
+ * Returns the edits that screens make. Each resolves with the saved document once it is in local
+ * storage, never waits for the network, and rejects if validation or storage fails.
+ */
+export function createRecordActions({ database, createId, getNowMs }) {
+  const { userId } = database.store.getState();
+  const getCoupleId = () => selectCoupleId(database.store.getState());
+
+  /** `fields` may carry an `id`; creating an id that already exists replaces that record. */
+  async function createRecord(collection, fields) {
+    let document;
+    await database.changeEntries(() => {
+      const id = fields.id ?? createId();
+      const coupleId = getCoupleId();
+      const path = buildRecordPath(coupleId, collection, id);
+      const entry = database.getEntry(path);
+      const nowMs = getNowMs();
+      document = RECORD_SCHEMAS[collection].parse({
+        ...fields,
+        id,
+        coupleId,
+        createdAt: nowMs,
+        updatedAt: entry ? getNextUpdatedAt(entry.document, nowMs) : nowMs,
+        updatedBy: userId,
+        deleted: false,
+      });
+      const existsOnServer = entry?.existsOnServer ?? false;
+      return [[path, { document, status: 'pending', existsOnServer }]];
+    });
+    return document;
+  }
+
+  async function editDocument(path, changes, validate = (document) => document) {
+    let document;
+    await database.changeEntries(() => {
+      const entry = database.getEntry(path);
+      if (!entry) {
+        throw new Error(`cannot edit ${path}: no local document has that path`);
+      }
+      document = validate({
+        ...entry.document,
+        ...(typeof changes === 'function' ? changes(entry.document) : changes),
+        updatedAt: getNextUpdatedAt(entry.document, getNowMs()),
+        updatedBy: userId,
+      });
+      return [[path, { ...entry, document, status: 'pending' }]];
+    });
+    return document;
+  }
+
+  /** Applies `changes` to the latest version. `changes` may be a function of that version. */
+  function updateRecord(collection, id, changes) {
+    const path = buildRecordPath(getCoupleId(), collection, id);
+    return editDocument(path, changes, (record) => RECORD_SCHEMAS[collection].parse(record));
+  }
+
+  return {
+    createId,
+    createRecord,
+    updateRecord,
+    deleteRecord: (collection, id) => updateRecord(collection, id, { deleted: true }),
+    restoreRecord: (collection, id) => updateRecord(collection, id, { deleted: false }),
+    updateNickname: async (nickname) =>
+      editDocument(buildUserPath(userId), { nickname: nicknameSchema.parse(nickname) }),
+    updateStartDate: async (startDate) =>
+      editDocument(buildCouplePath(getCoupleId()), {
+        startDate: calendarDateSchema.parse(startDate),
+      }),
+  };
+}

@@ -1,0 +1,78 @@
+// Each selector returns the same reference until its own inputs change.
+import { memoize } from 'es-toolkit/function';
+import { COLLECTIONS } from '../../constants/records.js';
+import { computeClaims } from '../../domain/claims.js';
+import {
+  buildCollectionPath,
+  buildRecordPath,
+  COUPLES_PATH,
+  USERS_PATH,
+} from '../../domain/documentPaths.js';
+import { groupVenues } from '../../domain/venues.js';
+
+const NO_DOCUMENTS = new Map();
+
+function memoizeWeakly(compute) {
+  return memoize(compute, { cache: new WeakMap() });
+}
+
+const listLiveRecords = memoizeWeakly((recordsById) =>
+  Array.from(recordsById.values()).filter((record) => !record.deleted),
+);
+const getClaims = memoizeWeakly(computeClaims);
+const getVenues = memoizeWeakly(groupVenues);
+
+export function selectUser(state, userId) {
+  return state.documents[USERS_PATH]?.get(userId) ?? null;
+}
+
+export function selectProfile(state) {
+  return selectUser(state, state.userId);
+}
+
+export function selectCoupleId(state) {
+  return selectProfile(state)?.coupleId ?? null;
+}
+
+export function selectCouple(state) {
+  return state.documents[COUPLES_PATH]?.get(selectCoupleId(state)) ?? null;
+}
+
+export function selectPartnerId(state) {
+  return selectCouple(state)?.memberIds.find((memberId) => memberId !== state.userId) ?? null;
+}
+
+/** Returns a Map of id to record for the current couple, soft-deleted records included. */
+export function selectRecordsById(state, collection) {
+  return state.documents[buildCollectionPath(selectCoupleId(state), collection)] ?? NO_DOCUMENTS;
+}
+
+/** Returns the current couple's records that are not deleted, in no particular order. */
+export function selectRecords(state, collection) {
+  return listLiveRecords(selectRecordsById(state, collection));
+}
+
+export function selectClaims(state) {
+  return getClaims(selectRecords(state, 'places'));
+}
+
+export function selectVenues(state) {
+  return getVenues(selectRecords(state, 'places'));
+}
+
+/** Returns `synced`, `pending` or `failed`. */
+export function selectSyncStatus(state, collection, id) {
+  const path = buildRecordPath(selectCoupleId(state), collection, id);
+  return state.outbox.get(path)?.status ?? 'synced';
+}
+
+export function selectIsOffline(state) {
+  return !state.isDeviceOnline || !state.isServerReachable;
+}
+
+/** Returns whether this phone is still receiving the couple's records for the first time. */
+export function selectIsDownloading(state) {
+  const coupleId = selectCoupleId(state);
+  const hasCursor = (collection) => state.cursors.get(buildCollectionPath(coupleId, collection));
+  return !selectIsOffline(state) && !COLLECTIONS.every(hasCursor);
+}

@@ -1,0 +1,32 @@
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { createStore } from 'zustand/vanilla';
+import { STORAGE_KEY_PREFIX } from '../constants/storage.js';
+
+const DEFAULT_PREFERENCES = {
+  /** `system`, `en` or `ko`. */
+  language: 'system',
+  /** `system`, `light` or `dark`. */
+  theme: 'system',
+  /** `seoul` or `korea`. */
+  mapLayer: 'seoul',
+  showsMichelinPins: false,
+  remindsMilestones: true,
+  remindsAnniversaries: true,
+};
+
+/** Resolves with this phone's preference store. Unreadable preferences are reported and reset. */
+export async function loadPreferenceStore({ storage, reportError }) {
+  const store = createStore(
+    persist(() => DEFAULT_PREFERENCES, {
+      name: `${STORAGE_KEY_PREFIX}preferences`,
+      storage: createJSONStorage(() => ({
+        getItem: (key) => storage.getItem(key),
+        setItem: (key, value) => storage.setItem(key, value).catch(reportError),
+      })),
+      skipHydration: true,
+      onRehydrateStorage: () => (_state, error) => error && reportError(error),
+    }),
+  );
+  await store.persist.rehydrate();
+  return store;
+}
