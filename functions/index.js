@@ -1,0 +1,1 @@
+export { createCouple } from './createCouple.js';
