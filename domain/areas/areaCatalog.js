@@ -73,6 +73,12 @@ export const getAreaBounds = memoize((areaCode) => {
   return { south, west, north, east };
 });
 
+/** Returns the bounds of the area's largest part, which distant islands do not stretch. */
+export const getMainlandBounds = memoize((areaCode) => {
+  const [[outerRing]] = getAreaPolygons(areaCode);
+  return computeBounds(outerRing);
+});
+
 function filterAreaCodes(level, parentCode) {
   return areaCodes.filter((code) => code.startsWith(parentCode) && getAreaLevel(code) === level);
 }

@@ -1,0 +1,90 @@
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+import { SIZES, SPACING } from '../../constants/theme.js';
+import { useTheme } from '../../contexts/ThemeContext.js';
+import { useFormatDate } from '../../hooks/useFormatDate.js';
+import { Text } from '../base/Text.js';
+import { Touchable } from '../base/Touchable.js';
+
+const MAX_BAR_HEIGHT = 84;
+const MIN_BAR_HEIGHT = 4;
+const BAR_WIDTH = 22;
+
+function MonthColumn({ month, valueLabel, barHeight, color, showsYear, onPress }) {
+  const { colors } = useTheme();
+  const formatDate = useFormatDate();
+  const Container = onPress ? Touchable : View;
+
+  return (
+    <Container
+      accessible
+      role={onPress ? 'button' : 'img'}
+      aria-label={`${formatDate(month, 'month')}: ${valueLabel}`}
+      onPress={onPress}
+      style={[styles.column, onPress && styles.touchableColumn]}
+    >
+      <Text variant="small" color="muted" isTabular>
+        {valueLabel}
+      </Text>
+      <Svg width={BAR_WIDTH} height={barHeight}>
+        <Rect
+          width={BAR_WIDTH}
+          height={barHeight}
+          rx={Math.min(6, barHeight / 2)}
+          fill={colors[color]}
+        />
+      </Svg>
+      <Text variant="small" color="muted" isCentered>
+        {formatDate(month, 'shortMonth')}
+        {'\n'}
+        <Text variant="smallStrong">{showsYear ? month.slice(0, 4) : ' '}</Text>
+      </Text>
+    </Container>
+  );
+}
+
+/**
+ * One bar per `{ month, value }` of `points`, oldest first, scrolled to the newest.
+ * `highlightedMonth` is drawn in the accent colour; with `onSelectMonth`, bars are buttons.
+ */
+export function MonthlyBarChart({ points, highlightedMonth, formatValue = String, onSelectMonth }) {
+  const scrollRef = useRef(null);
+  const maxValue = Math.max(1, ...points.map(({ value }) => value));
+
+  function getBarColor({ month, value }) {
+    if (month === highlightedMonth) {
+      return 'accent';
+    }
+    return value === 0 ? 'border' : 'chartBar';
+  }
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      tabIndex={0}
+      showsHorizontalScrollIndicator={false}
+      onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+      contentContainerStyle={styles.columns}
+    >
+      {points.map((point, index) => (
+        <MonthColumn
+          key={point.month}
+          month={point.month}
+          valueLabel={formatValue(point.value)}
+          barHeight={Math.max(MIN_BAR_HEIGHT, (point.value / maxValue) * MAX_BAR_HEIGHT)}
+          color={getBarColor(point)}
+          showsYear={index === 0 || point.month.endsWith('-01')}
+          onPress={onSelectMonth && (() => onSelectMonth(point.month))}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexGrow: 1, justifyContent: 'space-between' },
+  column: { minWidth: 32, alignItems: 'center', justifyContent: 'flex-end', gap: SPACING.xs },
+  touchableColumn: { minWidth: SIZES.touchTarget + SPACING.xs },
+});

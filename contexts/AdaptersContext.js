@@ -1,0 +1,8 @@
+import { createContext, use } from 'react';
+
+/** Holds the adapters that the entry point passed to App. */
+export const AdaptersContext = createContext(null);
+
+export function useAdapters() {
+  return use(AdaptersContext);
+}

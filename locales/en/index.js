@@ -1,0 +1,17 @@
+export { default as backup } from './backup.json' with { type: 'json' };
+export { default as common } from './common.json' with { type: 'json' };
+export { default as ledger } from './ledger.json' with { type: 'json' };
+export { default as map } from './map.json' with { type: 'json' };
+export { default as michelin } from './michelin.json' with { type: 'json' };
+export { default as missions } from './missions.json' with { type: 'json' };
+export { default as pairing } from './pairing.json' with { type: 'json' };
+export { default as placeForm } from './placeForm.json' with { type: 'json' };
+export { default as places } from './places.json' with { type: 'json' };
+export { default as reminders } from './reminders.json' with { type: 'json' };
+export { default as roulette } from './roulette.json' with { type: 'json' };
+export { default as search } from './search.json' with { type: 'json' };
+export { default as settings } from './settings.json' with { type: 'json' };
+export { default as signIn } from './signIn.json' with { type: 'json' };
+export { default as sync } from './sync.json' with { type: 'json' };
+export { default as territory } from './territory.json' with { type: 'json' };
+export { default as together } from './together.json' with { type: 'json' };
