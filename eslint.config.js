@@ -56,7 +56,7 @@ const hermesRules = {
 };
 
 export default defineConfig([
-  globalIgnores(['build/', 'android/', 'ios/', '**/.expo/']),
+  globalIgnores(['**/build/', 'android/', 'ios/', '**/.expo/']),
   expoConfig,
   {
     languageOptions: { ecmaVersion: 'latest', parserOptions: { ecmaVersion: 'latest' } },

@@ -19,7 +19,6 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
 const sharedOptions = {
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`],
-  modulePathIgnorePatterns: ['<rootDir>/build/'],
 };
 
 function createNodeProject(name) {

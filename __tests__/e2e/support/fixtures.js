@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test as baseTest } from '@playwright/test';
+import { seedCouple } from '../../../dev/sampleData/seedCouple.js';
+import { toCalendarDate } from '../../../utils/calendarDate.js';
+
+export { expect };
+
+// Chromium logs every refused or offline request, which tests cause on purpose.
+const NETWORK_MESSAGE_PATTERN = /Failed to load resource|Could not reach Cloud Firestore backend/;
+
+/** Returns a test login that no other test uses. */
+export function createLogin(name) {
+  return { id: randomUUID(), name };
+}
+
+/**
+ * Seeds a couple for `names`. `buildRecords({ today, memberIds })` returns its records by collection.
+ * Resolves with `{ coupleId, logins }`.
+ */
+export async function createSeededCouple({
+  names = ['Jiwoo', 'Minjun'],
+  startDate,
+  buildRecords,
+} = {}) {
+  const today = toCalendarDate(Date.now());
+  const coupleId = randomUUID();
+  const logins = names.map(createLogin);
+  const records = buildRecords?.({ today, memberIds: logins.map(({ id }) => id) });
+  await seedCouple({ coupleId, logins, startDate: startDate ?? today, records });
+  return { coupleId, logins };
+}
+
+export const test = baseTest.extend({
+  /**
+   * `openPhone(login, contextOptions)` resolves with a page that has storage of its own and is
+   * signed in as `login`, or signed out when `login` is null. Console errors fail the test.
+   */
+  async openPhone({ browser }, provide) {
+    const contexts = [];
+    const errorMessages = [];
+
+    await provide(async (login, contextOptions) => {
+      const context = await browser.newContext(contextOptions);
+      contexts.push(context);
+      const page = await context.newPage();
+      page.on('pageerror', (error) => errorMessages.push(error.stack));
+      page.on('console', (message) => {
+        if (message.type() === 'error' && !NETWORK_MESSAGE_PATTERN.test(message.text())) {
+          errorMessages.push(message.text());
+        }
+      });
+      await page.addInitScript(
+        (testLogins) => Object.assign(window, { testLogins }),
+        [login ?? createLogin('Jiwoo')],
+      );
+      await page.goto('/');
+      if (login) {
+        await page.getByRole('button', { name: /Google/ }).click();
+        await page.getByRole('button', { name: login.name }).click();
+      }
+      return page;
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(errorMessages).toEqual([]);
+  },
+});

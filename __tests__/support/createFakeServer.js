@@ -1,0 +1,93 @@
+// An in-memory replacement for Firebase behind the interface of api/createBackend.js. Of the
+// security rules it applies only the order of updatedAt; the emulator tests cover the others.
+import { parseDocumentPath } from '../../domain/documentPaths.js';
+
+export function createBackendError(code) {
+  return Object.assign(new Error(`request failed with code ${code}`), { code });
+}
+
+export function createFakeServer() {
+  const versions = new Map();
+  const listeners = new Set();
+  let clockMs = 0;
+
+  const getDocument = (path) => versions.get(path)?.document ?? null;
+
+  /** Writes without any check, as Cloud Functions or the partner's phone would have. */
+  function setDocument(path, document) {
+    clockMs += 1000;
+    versions.set(path, { document, syncedAtMs: clockMs });
+    listeners.forEach((listener) => listener());
+  }
+
+  /** Calls `deliver` asynchronously, now and after each write. */
+  function addListener(deliver) {
+    const listener = () => Promise.resolve().then(() => listeners.has(listener) && deliver());
+    listeners.add(listener);
+    listener();
+    return () => listeners.delete(listener);
+  }
+
+  async function createDocument(path, fields) {
+    if (getDocument(path)?.updatedAt >= fields.updatedAt) {
+      throw createBackendError('permission-denied');
+    }
+    setDocument(path, fields);
+  }
+
+  async function updateDocument(path, fields) {
+    if (!versions.has(path)) {
+      throw createBackendError('not-found');
+    }
+    await createDocument(path, { ...getDocument(path), ...fields });
+  }
+
+  function subscribeToDocument(path, { onDocument }) {
+    let deliveredDocument;
+    return addListener(() => {
+      if (deliveredDocument !== getDocument(path)) {
+        deliveredDocument = getDocument(path);
+        onDocument(deliveredDocument);
+      }
+    });
+  }
+
+  function subscribeToCollection(collectionPath, syncedAfterMs, { onChanges }) {
+    let deliveredAtMs = null;
+    return addListener(() => {
+      const changes = [...versions]
+        .filter(([path]) => parseDocumentPath(path).collectionPath === collectionPath)
+        .map(([, version]) => version)
+        .filter(({ syncedAtMs }) => syncedAtMs > (deliveredAtMs ?? syncedAfterMs));
+      if (deliveredAtMs === null || changes.length > 0) {
+        deliveredAtMs = clockMs;
+        onChanges({
+          documents: changes.map(({ document }) => document),
+          maxSyncedAtMs: Math.max(0, ...changes.map(({ syncedAtMs }) => syncedAtMs)),
+        });
+      }
+    });
+  }
+
+  /** Returns one phone's backend. An ID token is the JSON of the user that it signs in. */
+  function createBackend(initialUser) {
+    let onUser;
+    return {
+      createDocument,
+      updateDocument,
+      subscribeToDocument,
+      subscribeToCollection,
+      fetchDocument: async (path) => getDocument(path),
+      reconnect: async () => {},
+      signInWithIdToken: async (idToken) => onUser(JSON.parse(idToken)),
+      signOut: async () => onUser(null),
+      subscribeToUser(listener) {
+        onUser = listener;
+        onUser(initialUser);
+        return () => {};
+      },
+    };
+  }
+
+  return { versions, getDocument, setDocument, createBackend };
+}

@@ -1,0 +1,78 @@
+import { useImperativeHandle } from 'react';
+import { View } from 'react-native';
+import { createStore } from 'zustand/vanilla';
+import { createMemoryStorage } from './createMemoryStorage.js';
+import { LOCATIONS } from './recordFactories.js';
+import { USER } from './seedFakeCouple.js';
+
+function mockAsyncFunction(result) {
+  return jest.fn().mockResolvedValue(result);
+}
+
+function createMaps() {
+  const animateToRegion = jest.fn();
+
+  function MapView({ ref, ...props }) {
+    useImperativeHandle(ref, () => ({ animateToRegion }));
+    return <View {...props} />;
+  }
+
+  return { MapView, Marker: View, Polygon: View, isAvailable: true, animateToRegion };
+}
+
+function createConnectivity() {
+  const store = createStore(() => true);
+  return {
+    setOnline: (isOnline) => store.setState(isOnline),
+    subscribe(onChange) {
+      onChange(store.getState());
+      return store.subscribe(onChange);
+    },
+  };
+}
+
+/** A test picks a date with `fireEvent(screen.getByTestId('date-picker'), 'change', date)`. */
+function DatePicker(props) {
+  return <View testID="date-picker" {...props} />;
+}
+DatePicker.isDialog = true;
+
+/** Returns adapters that succeed. Their methods are Jest mocks that a test can change or inspect. */
+export function createTestAdapters() {
+  const { lat, lng } = LOCATIONS.yeonnam;
+  return {
+    DatePicker,
+    maps: createMaps(),
+    connectivity: createConnectivity(),
+    storage: createMemoryStorage(),
+    crashReporter: { reportError: jest.fn() },
+    identityProvider: {
+      requestIdToken: mockAsyncFunction(JSON.stringify(USER)),
+      signOut: mockAsyncFunction(),
+    },
+    location: {
+      getPermissionStatus: mockAsyncFunction('undetermined'),
+      requestPermission: mockAsyncFunction('granted'),
+      isServiceEnabled: mockAsyncFunction(true),
+      getCurrentPosition: mockAsyncFunction({ lat, lng, accuracyMeters: 10 }),
+      getLastKnownPosition: mockAsyncFunction(null),
+      openSettings: mockAsyncFunction(),
+    },
+    notifications: {
+      getPermissionStatus: mockAsyncFunction('undetermined'),
+      requestPermission: mockAsyncFunction('granted'),
+      listScheduledIds: mockAsyncFunction([]),
+      cancelNotification: mockAsyncFunction(),
+      scheduleNotification: mockAsyncFunction(),
+      openSettings: mockAsyncFunction(),
+    },
+    sharing: {
+      openUrl: mockAsyncFunction(),
+      copyText: mockAsyncFunction(),
+      shareText: mockAsyncFunction(),
+      shareFile: mockAsyncFunction(),
+      shareViewImage: mockAsyncFunction(),
+      pickFile: mockAsyncFunction(null),
+    },
+  };
+}

@@ -1,0 +1,9 @@
+import '@expo/metro-runtime';
+import './preview.css';
+import { registerRootComponent } from 'expo';
+import { PhoneFrame } from './PhoneFrame.js';
+import { PreviewApp } from './PreviewApp.js';
+
+const MAX_PHONE_WIDTH = 500;
+
+registerRootComponent(window.innerWidth > MAX_PHONE_WIDTH ? PhoneFrame : PreviewApp);

@@ -1,0 +1,3 @@
+export function buildSampleLedger() {
+  return { expenses: [], settlements: [] };
+}

@@ -1,0 +1,3 @@
+export const consoleCrashReporter = {
+  reportError: (error) => console.error(error),
+};
