@@ -1,6 +1,6 @@
 import { useImperativeHandle } from 'react';
 import { View } from 'react-native';
-import { createStore } from 'zustand/vanilla';
+import { createFakeConnectivity } from './createFakeConnectivity.js';
 import { createMemoryStorage } from './createMemoryStorage.js';
 import { LOCATIONS } from './recordFactories.js';
 import { USER } from './seedFakeCouple.js';
@@ -20,17 +20,6 @@ function createMaps() {
   return { MapView, Marker: View, Polygon: View, isAvailable: true, animateToRegion };
 }
 
-function createConnectivity() {
-  const store = createStore(() => true);
-  return {
-    setOnline: (isOnline) => store.setState(isOnline),
-    subscribe(onChange) {
-      onChange(store.getState());
-      return store.subscribe(onChange);
-    },
-  };
-}
-
 /** A test picks a date with `fireEvent(screen.getByTestId('date-picker'), 'change', date)`. */
 function DatePicker(props) {
   return <View testID="date-picker" {...props} />;
@@ -43,7 +32,7 @@ export function createTestAdapters() {
   return {
     DatePicker,
     maps: createMaps(),
-    connectivity: createConnectivity(),
+    connectivity: createFakeConnectivity(),
     storage: createMemoryStorage(),
     crashReporter: { reportError: jest.fn() },
     identityProvider: {

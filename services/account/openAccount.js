@@ -1,4 +1,5 @@
 import { createBackupActions } from '../backup/backupActions.js';
+import { flushOutbox } from '../sync/flushOutbox.js';
 import { createMembershipSync } from '../sync/membershipSync.js';
 import { reconcileMembership } from '../sync/reconcileMembership.js';
 import { startSync } from '../sync/startSync.js';
@@ -28,6 +29,7 @@ export async function openAccount(user, dependencies) {
     ...createRecordActions(context),
     ...createMembershipActions(context),
     ...createBackupActions(context),
+    flushOutbox: () => flushOutbox(database),
 
     startSync() {
       stopSync ??= startSync(context);

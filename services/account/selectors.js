@@ -21,6 +21,9 @@ const listLiveRecords = memoizeWeakly((recordsById) =>
 );
 const getClaims = memoizeWeakly(computeClaims);
 const getVenues = memoizeWeakly(groupVenues);
+const countFailedEntries = memoizeWeakly(
+  (outbox) => Array.from(outbox.values()).filter(({ status }) => status === 'failed').length,
+);
 
 export function selectUser(state, userId) {
   return state.documents[USERS_PATH]?.get(userId) ?? null;
@@ -64,6 +67,14 @@ export function selectVenues(state) {
 export function selectSyncStatus(state, collection, id) {
   const path = buildRecordPath(selectCoupleId(state), collection, id);
   return state.outbox.get(path)?.status ?? 'synced';
+}
+
+export function selectFailedCount(state) {
+  return countFailedEntries(state.outbox);
+}
+
+export function selectPendingCount(state) {
+  return state.outbox.size - selectFailedCount(state);
 }
 
 export function selectIsOffline(state) {
