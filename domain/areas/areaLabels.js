@@ -33,3 +33,9 @@ export function formatAreaLabel(areaCode, language) {
   const shownParentCodes = area.isSeoul ? parentCodes.slice(0, -1) : parentCodes;
   return joinAreaNames([areaCode, ...shownParentCodes], language);
 }
+
+/** Formats a dong for a list row, with its region unless that is Seoul: "U-dong, Busan". */
+export function formatShortDongLabel(dongCode, language) {
+  const { isSeoul, regionCode } = getArea(dongCode);
+  return joinAreaNames(isSeoul ? [dongCode] : [dongCode, regionCode], language);
+}

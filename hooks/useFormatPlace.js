@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../contexts/LanguageContext.js';
+import { formatAreaLabel, formatShortDongLabel } from '../domain/areas/areaLabels.js';
+import { useFormatDate } from './useFormatDate.js';
+
+/** Returns the formatters of a place's area. Both accept a place abroad, whose dongCode is null. */
+export function useFormatPlace() {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const formatDate = useFormatDate();
+
+  /** Formats the unique label: "Yeonnam-dong, Mapo-gu". */
+  function formatPlaceArea({ dongCode }) {
+    return dongCode ? formatAreaLabel(dongCode, language) : t('abroad');
+  }
+
+  /** Formats a row's second line: "Yeonnam-dong · Jan 3", without the date for a wish. */
+  function formatPlaceSummary({ dongCode, status, visitedAt }, datePatternName) {
+    const area = dongCode ? formatShortDongLabel(dongCode, language) : t('abroad');
+    return status === 'visited' ? `${area} · ${formatDate(visitedAt, datePatternName)}` : area;
+  }
+
+  return { formatPlaceArea, formatPlaceSummary };
+}
