@@ -56,3 +56,12 @@ export function getShadeStep(claim) {
   const visitCount = claim?.visitCount ?? 0;
   return visitCount >= 5 ? 3 : Math.min(visitCount, 2);
 }
+
+/** Returns `{ dongCode, regionCode, isNewRegion }`, or null unless `place` claims a new dong. */
+export function findNewClaim(place, previousClaims) {
+  const { dongCode, regionCode } = place;
+  if (!isVisit(place) || !dongCode || previousClaims.has(dongCode)) {
+    return null;
+  }
+  return { dongCode, regionCode, isNewRegion: !previousClaims.has(regionCode) };
+}

@@ -1,31 +1,11 @@
 import { Portal } from '@gorhom/portal';
 import { BlurView } from 'expo-blur';
-import { useEffect, useEffectEvent } from 'react';
-import {
-  BackHandler,
-  Keyboard,
-  KeyboardAvoidingView,
-  Platform,
-  Pressable,
-  StyleSheet,
-} from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useOverlayState } from '../../contexts/OverlayContext.js';
 import { createThemedStyles } from '../../contexts/ThemeContext.js';
-
-function useAndroidBackButton(onPress) {
-  const handleBackPress = useEffectEvent(() => {
-    onPress();
-    return true;
-  });
-
-  useEffect(() => {
-    if (Platform.OS === 'android') {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
-      return () => subscription.remove();
-    }
-  }, []);
-}
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton.js';
 
 /**
  * Shows `children` above the dimmed app while mounted. It is a portal rather than a native Modal,

@@ -1,15 +1,10 @@
 import { once } from 'es-toolkit/function';
-import { TerritoryMap } from '../../components/areas/TerritoryMap.js';
+import { ON_PRIMARY_PALETTE, TerritoryMap } from '../../components/areas/TerritoryMap.js';
 import { listDongCodes } from '../../domain/areas/areaCatalog.js';
 
 // Yongsan, Seongdong, Gwangjin, Seodaemun, Mapo, Yeongdeungpo and Songpa.
 const SHADED_DISTRICT_CODES = ['11170', '11200', '11215', '11410', '11440', '11560', '11710'];
 const VISIT_COUNT_PATTERN = [1, 5, 2, 0, 5, 1, 2, 0];
-const PALETTE = {
-  unclaimed: 'rgba(255, 255, 255, 0.1)',
-  claimed: '#FFD3E0',
-  stroke: 'rgba(255, 255, 255, 0.3)',
-};
 
 const getDecorativeClaims = once(() => {
   const dongCodes = SHADED_DISTRICT_CODES.flatMap((code) => listDongCodes(code));
@@ -26,7 +21,7 @@ export function SeoulIllustration({ width, height }) {
     <TerritoryMap
       layer="seoul"
       claims={getDecorativeClaims()}
-      palette={PALETTE}
+      palette={ON_PRIMARY_PALETTE}
       width={width}
       height={height}
     />

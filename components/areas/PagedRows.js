@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../base/Button.js';
+
+const PAGE_SIZE = 20;
+
+/** Rows for a Sheet, which does not recycle them: `initialCount` at first, then a page per press. */
+export function PagedRows({ items, initialCount = PAGE_SIZE, renderItem }) {
+  const { t } = useTranslation('territory');
+  const [shownCount, setShownCount] = useState(initialCount);
+
+  return (
+    <View>
+      {items.slice(0, shownCount).map(renderItem)}
+      {items.length > shownCount && (
+        <Button
+          variant="text"
+          isCompact
+          label={t('area.showMore', { count: Math.min(PAGE_SIZE, items.length - shownCount) })}
+          onPress={() => setShownCount(shownCount + PAGE_SIZE)}
+        />
+      )}
+    </View>
+  );
+}

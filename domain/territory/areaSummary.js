@@ -1,0 +1,37 @@
+import { partition } from 'es-toolkit/array';
+import { compareVisits, isVisit } from '../visits.js';
+
+function isInArea({ dongCode }, areaCode) {
+  return dongCode !== null && dongCode.startsWith(areaCode);
+}
+
+/** Returns `{ visitCount, firstVisit }` for a dong, district or region. `firstVisit` may be null. */
+export function summarizeAreaVisits(places, areaCode) {
+  let visitCount = 0;
+  let firstVisit = null;
+  for (const place of places) {
+    if (isVisit(place) && isInArea(place, areaCode)) {
+      visitCount += 1;
+      if (!firstVisit || compareVisits(place, firstVisit) < 0) {
+        firstVisit = place;
+      }
+    }
+  }
+  return { visitCount, firstVisit };
+}
+
+/** Returns the `{ visits, wishes }` of an area, one place per venue, both newest first. */
+export function listAreaPlaces(venues, areaCode) {
+  const places = [];
+  venues.forEach(({ visits, wish }) => {
+    const place = visits.find((visit) => isInArea(visit, areaCode)) ?? wish;
+    if (place && isInArea(place, areaCode)) {
+      places.push(place);
+    }
+  });
+  const [visits, wishes] = partition(places, isVisit);
+  return {
+    visits: visits.sort((first, second) => compareVisits(second, first)),
+    wishes: wishes.sort((first, second) => second.createdAt - first.createdAt),
+  };
+}
