@@ -4,6 +4,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { endOfDay } from 'date-fns/endOfDay';
 import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
+import { useAdapters } from '../contexts/AdaptersContext.js';
 import { parseCalendarDate, toCalendarDate } from '../utils/calendarDate.js';
 
 function toNativeProps({ value, minimumDate, maximumDate, onChange }) {
@@ -18,8 +19,17 @@ function toNativeProps({ value, minimumDate, maximumDate, onChange }) {
 
 // The library's Android component reopens whenever a callback changes, so this opens it once.
 function AndroidDatePicker(props) {
+  const { reportError } = useAdapters().crashReporter;
   const openDialog = useEffectEvent(() => {
-    DateTimePickerAndroid.open({ ...toNativeProps(props), onDismiss: props.onDismiss });
+    DateTimePickerAndroid.open({
+      ...toNativeProps(props),
+      onDismiss: props.onDismiss,
+      // Without a dismissal the field would stay open and ignore further presses.
+      onError(error) {
+        reportError(error);
+        props.onDismiss();
+      },
+    });
   });
   useEffect(() => openDialog(), []);
   return null;

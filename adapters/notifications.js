@@ -1,25 +1,80 @@
-import notifee, { AlarmType, AuthorizationStatus, TriggerType } from '@notifee/react-native';
+import notifee, {
+  AlarmType,
+  AuthorizationStatus,
+  EventType,
+  TriggerType,
+} from '@notifee/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { once } from 'es-toolkit/function';
 import { Linking } from 'react-native';
+import { STORAGE_KEY_PREFIX } from '../constants/storage.js';
 
 const CHANNEL_ID = 'reminders';
+/** The name of a drawable that app.config.js adds to the Android project. */
+const SMALL_ICON = 'notification_icon';
+const HAS_REQUESTED_KEY = `${STORAGE_KEY_PREFIX}hasRequestedNotifications`;
 
-function toPermissionStatus({ authorizationStatus }) {
-  if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) {
-    return 'undetermined';
+async function getPermissionStatus() {
+  const { authorizationStatus } = await notifee.getNotificationSettings();
+  if (authorizationStatus >= AuthorizationStatus.AUTHORIZED) {
+    return 'granted';
   }
-  return authorizationStatus === AuthorizationStatus.DENIED ? 'denied' : 'granted';
+  // Android reports DENIED before its first prompt as well.
+  const hasRequested = (await AsyncStorage.getItem(HAS_REQUESTED_KEY)) !== null;
+  return authorizationStatus === AuthorizationStatus.DENIED && hasRequested
+    ? 'denied'
+    : 'undetermined';
 }
 
+// A press that starts the app arrives before anything has subscribed, so it is buffered.
+let pressListener = null;
+let hasBufferedPress = false;
+
+function emitPress() {
+  hasBufferedPress = pressListener === null;
+  pressListener?.();
+}
+
+async function handleEvent({ type }) {
+  if (type === EventType.PRESS) {
+    emitPress();
+  }
+}
+
+// Android runs the background handler without a React tree, so it is registered at import.
+notifee.onBackgroundEvent(handleEvent);
+notifee.onForegroundEvent(handleEvent);
+
+const emitLaunchPress = once(async () => {
+  if (await notifee.getInitialNotification()) {
+    emitPress();
+  }
+});
+
 export const notifications = {
-  getPermissionStatus: async () => toPermissionStatus(await notifee.getNotificationSettings()),
-  requestPermission: async () => toPermissionStatus(await notifee.requestPermission()),
+  /** Resolves with `granted`, `denied` or `undetermined`. */
+  getPermissionStatus,
+
+  async requestPermission() {
+    await notifee.requestPermission();
+    await AsyncStorage.setItem(HAS_REQUESTED_KEY, 'true');
+    return getPermissionStatus();
+  },
+
   listScheduledIds: () => notifee.getTriggerNotificationIds(),
   cancelNotification: (id) => notifee.cancelTriggerNotification(id),
 
+  /** Replaces any notification with the same `id`. Rejects if `triggerAtMs` is not in the future. */
   async scheduleNotification({ id, title, body, triggerAtMs, channelName }) {
-    const channelId = await notifee.createChannel({ id: CHANNEL_ID, name: channelName });
+    await notifee.createChannel({ id: CHANNEL_ID, name: channelName, sound: 'default' });
     await notifee.createTriggerNotification(
-      { id, title, body, android: { channelId, pressAction: { id: 'default' } } },
+      {
+        id,
+        title,
+        body,
+        ios: { sound: 'default' },
+        android: { channelId: CHANNEL_ID, smallIcon: SMALL_ICON, pressAction: { id: 'default' } },
+      },
       {
         type: TriggerType.TIMESTAMP,
         timestamp: triggerAtMs,
@@ -27,6 +82,18 @@ export const notifications = {
         alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
       },
     );
+  },
+
+  /** Calls `onPress` when a notification is tapped, including the tap that started the app. */
+  subscribeToPresses(onPress, onError) {
+    pressListener = onPress;
+    if (hasBufferedPress) {
+      emitPress();
+    }
+    emitLaunchPress().catch(onError);
+    return () => {
+      pressListener = null;
+    };
   },
 
   openSettings: () => Linking.openSettings(),

@@ -3,6 +3,7 @@ import { useAccountState } from '../contexts/SessionContext.js';
 import { useTheme } from '../contexts/ThemeContext.js';
 import { PairingScreen } from '../screens/pairing/PairingScreen.js';
 import { AccountLoadingScreen } from '../screens/signIn/AccountLoadingScreen.js';
+import { ReminderCleanup } from '../screens/together/ReminderCleanup.js';
 import { selectCouple } from '../services/account/selectors.js';
 import { COUPLE_OBSERVERS, COUPLE_SCREENS } from './features.js';
 import { TabNavigator } from './TabNavigator.js';
@@ -38,6 +39,7 @@ export function AccountStack({ stackOptions }) {
       </Stack.Navigator>
       {coupleId &&
         COUPLE_OBSERVERS.map((Observer, index) => <Observer key={`${coupleId}-${index}`} />)}
+      {!coupleId && <ReminderCleanup />}
     </>
   );
 }

@@ -5,6 +5,7 @@ import { OverlayHost } from '../components/overlays/OverlayHost.js';
 import { useAccount } from '../contexts/SessionContext.js';
 import { useTheme } from '../contexts/ThemeContext.js';
 import { SignInScreen } from '../screens/signIn/SignInScreen.js';
+import { ReminderCleanup } from '../screens/together/ReminderCleanup.js';
 import { AccountStack } from './AccountStack.js';
 
 export function RootNavigator({ stackOptions }) {
@@ -24,7 +25,12 @@ export function RootNavigator({ stackOptions }) {
   }, []);
 
   if (!account) {
-    return <SignInScreen />;
+    return (
+      <>
+        <SignInScreen />
+        <ReminderCleanup />
+      </>
+    );
   }
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>

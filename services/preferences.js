@@ -12,6 +12,9 @@ const DEFAULT_PREFERENCES = {
   showsMichelinPins: false,
   remindsMilestones: true,
   remindsAnniversaries: true,
+  /** The due reminders that have had their toast, and those whose card the user has closed. */
+  announcedReminderIds: [],
+  dismissedReminderIds: [],
 };
 
 /** Resolves with this phone's preference store. Unreadable preferences are reported and reset. */

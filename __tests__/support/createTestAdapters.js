@@ -20,6 +20,25 @@ function createMaps() {
   return { MapView, Marker: View, Polygon: View, isAvailable: true, animateToRegion };
 }
 
+/** `scheduled` maps ids to what a phone would hold, and `pressNotification` simulates a tap. */
+function createNotifications() {
+  const scheduled = new Map();
+  const subscribeToPresses = jest.fn(() => jest.fn());
+  return {
+    scheduled,
+    pressNotification: () => subscribeToPresses.mock.lastCall[0](),
+    getPermissionStatus: mockAsyncFunction('undetermined'),
+    requestPermission: mockAsyncFunction('granted'),
+    listScheduledIds: jest.fn(async () => [...scheduled.keys()]),
+    cancelNotification: jest.fn(async (id) => scheduled.delete(id)),
+    scheduleNotification: jest.fn(async (notification) =>
+      scheduled.set(notification.id, notification),
+    ),
+    subscribeToPresses,
+    openSettings: mockAsyncFunction(),
+  };
+}
+
 /** A test picks a date with `fireEvent(screen.getByTestId('date-picker'), 'change', date)`. */
 function DatePicker(props) {
   return <View testID="date-picker" {...props} />;
@@ -47,14 +66,7 @@ export function createTestAdapters() {
       getLastKnownPosition: mockAsyncFunction(null),
       openSettings: mockAsyncFunction(),
     },
-    notifications: {
-      getPermissionStatus: mockAsyncFunction('undetermined'),
-      requestPermission: mockAsyncFunction('granted'),
-      listScheduledIds: mockAsyncFunction([]),
-      cancelNotification: mockAsyncFunction(),
-      scheduleNotification: mockAsyncFunction(),
-      openSettings: mockAsyncFunction(),
-    },
+    notifications: createNotifications(),
     sharing: {
       openUrl: mockAsyncFunction(),
       copyText: mockAsyncFunction(),

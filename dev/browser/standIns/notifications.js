@@ -1,4 +1,5 @@
-// Nothing is displayed. window.previewNotifications shows what a phone would have scheduled.
+// Nothing is displayed. window.previewNotifications shows what a phone would have scheduled, and
+// `dispatchEvent(new Event('notificationpress'))` in the console taps a notification.
 window.previewNotifications = {
   permissionStatus: 'undetermined',
   requestResult: 'granted',
@@ -18,5 +19,11 @@ export const notifications = {
   cancelNotification: async (id) => window.previewNotifications.scheduled.delete(id),
   scheduleNotification: async (notification) =>
     window.previewNotifications.scheduled.set(notification.id, notification),
+
+  subscribeToPresses(onPress) {
+    window.addEventListener('notificationpress', onPress);
+    return () => window.removeEventListener('notificationpress', onPress);
+  },
+
   openSettings: async () => console.info('A phone opens its system settings here.'),
 };

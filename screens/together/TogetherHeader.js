@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Text } from '../../components/base/Text.js';
+import { CoupleAvatars } from '../../components/couple/Avatar.js';
+import { Header } from '../../components/layout/Header.js';
+import { SPACING } from '../../constants/theme.js';
+import { useDayCount } from '../../hooks/useDayCount.js';
+import { CoupleCaption } from './CoupleCaption.js';
+
+/** Below this window height the avatars sit beside the day count, which leaves room for the list. */
+const MIN_STACKED_HEIGHT = 700;
+
+export function TogetherHeader() {
+  const { t } = useTranslation('together');
+  const navigation = useNavigation();
+  const { dayCount, shortLabel } = useDayCount();
+  const isStacked = useWindowDimensions().height >= MIN_STACKED_HEIGHT;
+  const settingsAction = {
+    icon: 'settings-outline',
+    label: t('openSettings'),
+    onPress: () => navigation.navigate('Settings'),
+  };
+
+  return (
+    <Header title={t('common:tabs.Together')} actions={[settingsAction]}>
+      <View style={isStacked ? styles.stacked : styles.inline}>
+        <CoupleAvatars size={isStacked ? 52 : 44} ringColor="onPrimary" />
+        <View style={!isStacked && styles.inlineTexts}>
+          <Text
+            variant={isStacked ? 'hero' : 'display'}
+            color="onPrimary"
+            isCentered={isStacked}
+            maxFontSizeMultiplier={1.1}
+          >
+            {dayCount > 0 ? t('dayCount', { dayCount }) : shortLabel}
+          </Text>
+          <CoupleCaption isCentered={isStacked} />
+        </View>
+      </View>
+    </Header>
+  );
+}
+
+const styles = StyleSheet.create({
+  stacked: { alignItems: 'center', gap: SPACING.xs, marginTop: -SPACING.md },
+  inline: {
+    flexDirection: 'row-reverse',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginTop: -SPACING.sm,
+  },
+  inlineTexts: { flex: 1 },
+});
