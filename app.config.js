@@ -1,4 +1,4 @@
-const APPLICATION_ID = 'app.duri';
+import { APPLICATION_ID } from './constants/application.js';
 
 const IOS_STRINGS = {
   en: {
