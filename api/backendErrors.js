@@ -10,3 +10,8 @@ export function isRejectionError(error) {
 export function isTransientError(error) {
   return TRANSIENT_CODES.includes(error.code);
 }
+
+/** Returns an error that callers treat like a poor connection: retried and never reported. */
+export function createTransientError(message, code = 'aborted') {
+  return Object.assign(new Error(message), { code });
+}

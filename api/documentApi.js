@@ -12,6 +12,7 @@ import {
   updateDoc,
   where,
 } from 'firebase/firestore';
+import { createTransientError } from './backendErrors.js';
 
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
@@ -30,8 +31,7 @@ export function createDocumentApi(firestore) {
   async function fetchDocument(path) {
     const snapshot = await getDocFromServer(doc(firestore, path));
     if (snapshot.metadata.hasPendingWrites) {
-      const message = `the server copy of ${path} is hidden by an unacknowledged write`;
-      throw Object.assign(new Error(message), { code: 'aborted' });
+      throw createTransientError(`the server copy of ${path} is hidden by an unacknowledged write`);
     }
     return snapshot.exists() ? readDocument(snapshot) : null;
   }
@@ -49,12 +49,14 @@ export function createDocumentApi(firestore) {
   }
 
   /**
-   * Listens to the documents stamped after `syncedAfterMs`. Each server snapshot calls
-   * `onChanges({ documents, maxSyncedAtMs })` with those that changed since the previous call.
+   * Listens to the documents stamped after `syncedAfterMs`. Calls `onChanges({ documents,
+   * maxSyncedAtMs })` with those that changed since the previous call: once on each connection,
+   * even if there are none, and then whenever there are some.
    */
   function subscribeToCollection(collectionPath, syncedAfterMs, { onChanges, onError }) {
     // Changes are relative to the previous snapshot, so those of a cached one are carried over.
     const changedSnapshots = new Map();
+    let isConnected = false;
 
     function handleSnapshot(querySnapshot) {
       for (const change of querySnapshot.docChanges(LISTEN_OPTIONS)) {
@@ -62,7 +64,9 @@ export function createDocumentApi(firestore) {
           changedSnapshots.set(change.doc.id, change.doc);
         }
       }
-      if (querySnapshot.metadata.fromCache) {
+      const wasConnected = isConnected;
+      isConnected = !querySnapshot.metadata.fromCache;
+      if (!isConnected || (wasConnected && changedSnapshots.size === 0)) {
         return;
       }
       const snapshots = [...changedSnapshots.values()];

@@ -18,14 +18,18 @@ export function buildRecordPath(coupleId, collection, id) {
   return `${buildCollectionPath(coupleId, collection)}/${id}`;
 }
 
+/** Returns `{ collectionPath, id }` without splitting the rest of the path. */
+export function splitDocumentPath(path) {
+  const separatorIndex = path.lastIndexOf('/');
+  return { collectionPath: path.slice(0, separatorIndex), id: path.slice(separatorIndex + 1) };
+}
+
 /** Returns `{ collectionPath, collection, id, coupleId }`. A user document has a null coupleId. */
 export function parseDocumentPath(path) {
   const segments = path.split('/');
-  const [collection, id] = segments.slice(-2);
   return {
-    collectionPath: path.slice(0, -id.length - 1),
-    collection,
-    id,
+    ...splitDocumentPath(path),
+    collection: segments[segments.length - 2],
     coupleId: segments[0] === COUPLES_PATH ? segments[1] : null,
   };
 }

@@ -1,19 +1,16 @@
 // A cursor is `{ syncedAtMs, advancedAtMs, checkedAtMs, hasReadOverlap }`. syncedAtMs is the
 // greatest server stamp stored; the other two times are from the device's clock.
-import { millisecondsInDay } from 'date-fns/constants';
-import { DELETED_RETENTION_DAYS } from '../constants/limits.js';
+import { isPastRetention } from './retention.js';
 
 // A server stamp precedes its commit, so a write can become visible after a later-stamped one.
 const OVERLAP_MS = 10_000;
 
-/** Returns whether a record that was deleted at `deletedAtMs` may have been purged by `nowMs`. */
-export function isPastRetention(deletedAtMs, nowMs) {
-  return nowMs - deletedAtMs >= DELETED_RETENTION_DAYS * millisecondsInDay;
-}
-
-/** Returns whether the whole collection must be read, because deletions may have been purged. */
+/**
+ * Returns whether the whole collection must be read, because deletions may have been purged. A
+ * clock that was set back leaves the cursor's age unknown.
+ */
 export function needsFullDownload(cursor, nowMs) {
-  return !cursor || isPastRetention(cursor.checkedAtMs, nowMs);
+  return !cursor || nowMs < cursor.checkedAtMs || isPastRetention(cursor.checkedAtMs, nowMs);
 }
 
 /** Returns the server time after which an incremental download starts. */

@@ -1,5 +1,6 @@
 // An entry is a phone's copy of one document: `{ document, status, existsOnServer }`, where status
-// is `synced`, or one of the unsent statuses `pending` and `failed`.
+// is `synced`, or one of the unsent statuses `pending` and `failed`. A failed entry also holds
+// `serverDocument`, the version that Discard returns to, or null when the server has none.
 import { omit, pick } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 
@@ -16,8 +17,17 @@ export function createSyncedEntry(document) {
   return { document, status: 'synced', existsOnServer: true };
 }
 
+export function createPendingEntry(document, { existsOnServer }) {
+  return { document, status: 'pending', existsOnServer };
+}
+
 export function isUnsent(entry) {
   return entry.status !== 'synced';
+}
+
+/** Returns whether `entry` failed because the server has purged the record that it edits. */
+export function isPurged(entry) {
+  return entry.existsOnServer && entry.serverDocument === null;
 }
 
 /** Returns the fields of `document` that a client may upload. */
@@ -54,7 +64,10 @@ export function mergeServerDocument(collection, localEntry, serverDocument) {
   };
 
   if (localVersion.updatedAt > serverVersion.updatedAt) {
-    const entry = { document: localVersion, status: localEntry.status, existsOnServer: true };
+    const entry = { ...localEntry, document: localVersion, existsOnServer: true };
+    if (entry.status === 'failed') {
+      entry.serverDocument = serverDocument;
+    }
     return { entry, hasReplacedEdit: false };
   }
 
@@ -72,5 +85,5 @@ export function mergeServerDocument(collection, localEntry, serverDocument) {
     updatedAt: serverVersion.updatedAt + 1,
     updatedBy: localVersion.updatedBy,
   };
-  return { entry: { document, status: 'pending', existsOnServer: true }, hasReplacedEdit };
+  return { entry: createPendingEntry(document, { existsOnServer: true }), hasReplacedEdit };
 }

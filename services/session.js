@@ -1,61 +1,62 @@
 import { withTimeout } from 'es-toolkit/promise';
 import { createStore } from 'zustand/vanilla';
-import { STORAGE_KEY_PREFIX } from '../constants/storage.js';
 import { createTaskQueue } from '../utils/taskQueue.js';
 import { openAccount } from './account/openAccount.js';
+import { readCachedUser, removeCachedUser, writeCachedUser } from './cachedUser.js';
 
-const USER_KEY = `${STORAGE_KEY_PREFIX}user`;
 const SIGN_IN_TIMEOUT_MS = 15_000;
 
 /**
  * Tracks who is signed in and keeps their account open. `dependencies` holds backend, storage,
- * connectivity, identityProvider, createId, getNowMs and reportError.
+ * connectivity, identityProvider, createId, getNowMs and reportError. The store's `fatalError` is
+ * set when storage fails so that an account can be neither opened nor closed.
  */
 export function createSession(dependencies) {
-  const { backend, storage, identityProvider, reportError } = dependencies;
+  const { backend, identityProvider, reportError } = dependencies;
   const store = createStore(() => ({ isRestoring: true, account: null, fatalError: null }));
   const enqueueTask = createTaskQueue();
 
-  async function closeAccount({ shouldErase }) {
-    const { account } = store.getState();
-    store.setState({ account: null });
-    await account?.close({ shouldErase });
+  function openUserAccount(user) {
+    const onProfileDeleted = () => signOut({ shouldDiscardUnsent: true }).catch(reportError);
+    return openAccount(user, { ...dependencies, onProfileDeleted });
   }
 
-  // Firebase can take 60 s to restore its user on a poor connection, so the app does not wait.
+  async function closeAccount() {
+    const { account } = store.getState();
+    store.setState({ account: null });
+    await account?.close();
+  }
+
   async function restoreCachedUser() {
-    const user = JSON.parse(await storage.getItem(USER_KEY));
-    store.setState({
-      isRestoring: false,
-      account: user && (await openAccount(user, dependencies)),
-    });
+    const user = await readCachedUser(dependencies);
+    store.setState({ isRestoring: false, account: user && (await openUserAccount(user)) });
   }
 
   async function switchUser(user) {
     const { account } = store.getState();
-    if (account?.userId !== user?.userId) {
+    if (account && account.userId !== user?.userId) {
+      await closeAccount();
+      await removeCachedUser(dependencies);
       // Unsent edits stay on the phone and upload when their owner signs in again.
-      await closeAccount({ shouldErase: account?.store.getState().outbox.size === 0 });
-      await storage.setItem(USER_KEY, JSON.stringify(user));
-      store.setState({ account: user && (await openAccount(user, dependencies)) });
+      await account.erase({ shouldKeepUnsent: true });
+    }
+    if (user && user.userId !== account?.userId) {
+      await writeCachedUser(dependencies, user);
+      store.setState({ account: await openUserAccount(user) });
     }
     store.getState().account?.startSync();
   }
 
-  function handleFatalError(fatalError) {
-    reportError(fatalError);
-    store.setState({ fatalError });
-  }
-
   /** Opens the cached user's account and follows Firebase's user. Returns a function that stops. */
   function start() {
-    enqueueTask(restoreCachedUser).catch(handleFatalError);
+    const storeFatalError = (fatalError) => store.setState({ fatalError });
+    enqueueTask(restoreCachedUser).catch(storeFatalError);
     const unsubscribe = backend.subscribeToUser((user) => {
-      enqueueTask(() => switchUser(user)).catch(handleFatalError);
+      enqueueTask(() => switchUser(user)).catch(storeFatalError);
     });
     return () => {
       unsubscribe();
-      enqueueTask(() => closeAccount({ shouldErase: false })).catch(reportError);
+      enqueueTask(closeAccount).catch(reportError);
     };
   }
 
@@ -67,12 +68,16 @@ export function createSession(dependencies) {
     }
   }
 
-  /** With `shouldDiscardUnsent`, erases the user's local data even if the outbox is not empty. */
+  /** Erases the user's local data. The outbox stays, unless `shouldDiscardUnsent`. */
   async function signOut({ shouldDiscardUnsent = false } = {}) {
-    if (shouldDiscardUnsent) {
-      await enqueueTask(() => closeAccount({ shouldErase: true }));
-    }
+    const { account } = store.getState();
     await backend.signOut();
+    await enqueueTask(async () => {
+      await switchUser(null);
+      if (shouldDiscardUnsent) {
+        await account?.erase({ shouldKeepUnsent: false });
+      }
+    });
     await identityProvider.signOut();
   }
 

@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit/predicate';
 import { createStore } from 'zustand/vanilla';
-import { parseDocumentPath } from '../../domain/documentPaths.js';
+import { splitDocumentPath } from '../../domain/documentPaths.js';
 import { isUnsent } from '../../domain/merge.js';
 
 export function createAccountStore(userId) {
@@ -12,10 +12,12 @@ export function createAccountStore(userId) {
     outbox: new Map(),
     /** Maps a collection path to its download cursor. */
     cursors: new Map(),
-    /** `{ path, document }` for each unsent edit that lost to a newer version since launch. */
+    /** `{ path, document }` for each unsent edit that lost, until the user has been told. */
     replacedEdits: [],
     isDeviceOnline: true,
     isServerReachable: true,
+    /** True while entries have been pending for longer than an ordinary upload takes. */
+    isUploadSlow: false,
     /** True once the server has said whether this user has a profile. */
     hasCheckedProfile: false,
   }));
@@ -37,10 +39,11 @@ export function applyEntryChanges(state, entriesByPath) {
   }
 
   entriesByPath.forEach((entry, path) => {
-    const { collectionPath, id } = parseDocumentPath(path);
+    const { collectionPath, id } = splitDocumentPath(path);
+    const previousDocument = state.documents[collectionPath]?.get(id);
     if (!entry) {
       getWritableCollection(collectionPath).delete(id);
-    } else if (!isEqual(documents[collectionPath]?.get(id), entry.document)) {
+    } else if (!previousDocument || !isEqual(previousDocument, entry.document)) {
       getWritableCollection(collectionPath).set(id, entry.document);
     }
 

@@ -1,6 +1,23 @@
-import { attempt } from 'es-toolkit/util';
+import { chunk } from 'es-toolkit/array';
 import { STORAGE_KEY_PREFIX } from '../../constants/storage.js';
-import { parseDocumentPath } from '../../domain/documentPaths.js';
+import { splitDocumentPath } from '../../domain/documentPaths.js';
+import { parseJsonOrNull } from '../../utils/json.js';
+
+// AsyncStorage's multiGet deduplicates its keys with indexOf, which is quadratic in their number.
+const READ_BATCH_SIZE = 200;
+const ENTRY_STATUSES = ['synced', 'pending', 'failed'];
+
+function isEntry(value) {
+  return typeof value?.document?.id === 'string' && ENTRY_STATUSES.includes(value.status);
+}
+
+function isCursor(value) {
+  return Number.isFinite(value?.syncedAtMs) && Number.isFinite(value.checkedAtMs);
+}
+
+function getCollectionPath(path) {
+  return splitDocumentPath(path).collectionPath;
+}
 
 /** Returns the part of `storage` that holds the entries and download cursors of one user. */
 export function createAccountStorage(storage, userId) {
@@ -8,19 +25,38 @@ export function createAccountStorage(storage, userId) {
   const entryPrefix = `${accountPrefix}entry:`;
   const cursorPrefix = `${accountPrefix}cursor:`;
 
-  async function listKeys(prefix) {
-    return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+  async function listKeys() {
+    const keys = await storage.getAllKeys();
+    return {
+      entryKeys: keys.filter((key) => key.startsWith(entryPrefix)),
+      cursorKeys: keys.filter((key) => key.startsWith(cursorPrefix)),
+    };
   }
 
-  /** Returns a Map of path to value. The value is null when its JSON is unreadable. */
-  async function readValues(prefix) {
-    const pairs = await storage.multiGet(await listKeys(prefix));
-    return new Map(
-      pairs.map(([key, json]) => {
-        const [, value] = attempt(() => JSON.parse(json));
-        return [key.slice(prefix.length), value];
-      }),
-    );
+  /** Returns a Map of path to value, and the paths whose value is not JSON or fails `isValid`. */
+  async function readValues(keys, prefix, isValid) {
+    const values = new Map();
+    const unreadablePaths = [];
+    for (const batchKeys of chunk(keys, READ_BATCH_SIZE)) {
+      const pairs = await storage.multiGet(batchKeys);
+      pairs.forEach(([key, json]) => {
+        const path = key.slice(prefix.length);
+        const value = parseJsonOrNull(json);
+        if (isValid(value)) {
+          values.set(path, value);
+        } else {
+          unreadablePaths.push(path);
+        }
+      });
+    }
+    return { values, unreadablePaths };
+  }
+
+  // AsyncStorage rejects an empty list, here and in multiSet.
+  async function removeKeys(keys) {
+    if (keys.length > 0) {
+      await storage.multiRemove(keys);
+    }
   }
 
   /** Stores a Map of path to value; a null value removes its path. Removals come last. */
@@ -34,43 +70,38 @@ export function createAccountStorage(storage, userId) {
         removedKeys.push(prefix + path);
       }
     });
-    // AsyncStorage rejects an empty list.
     if (pairs.length > 0) {
       await storage.multiSet(pairs);
     }
-    if (removedKeys.length > 0) {
-      await storage.multiRemove(removedKeys);
-    }
+    await removeKeys(removedKeys);
   }
 
-  /** Skips unreadable entries and resets their collections' cursors, so they download again. */
+  /** Omits unreadable entries and their collections' cursors, so that they download again. */
   async function readAll() {
-    const [entries, cursors] = await Promise.all([
-      readValues(entryPrefix),
-      readValues(cursorPrefix),
-    ]);
-    let unreadableCount = 0;
-    entries.forEach((entry, path) => {
-      if (!entry?.document?.id) {
-        unreadableCount += 1;
-        entries.delete(path);
-        cursors.delete(parseDocumentPath(path).collectionPath);
-      }
-    });
-    return { entries, cursors, unreadableCount };
+    const { entryKeys, cursorKeys } = await listKeys();
+    const { values: entries, unreadablePaths } = await readValues(entryKeys, entryPrefix, isEntry);
+    const { values: cursors } = await readValues(cursorKeys, cursorPrefix, isCursor);
+    unreadablePaths.forEach((path) => cursors.delete(getCollectionPath(path)));
+    return { entries, cursors, unreadablePaths };
   }
 
-  /** Removes cursors first: a cursor that outlived its entries would hide them from a download. */
-  async function eraseAll() {
-    for (const prefix of [cursorPrefix, accountPrefix]) {
-      const keys = await listKeys(prefix);
-      await writeValues('', new Map(keys.map((key) => [key, null])));
-    }
+  // Here and below, cursors go first: one that outlived its entries would hide them from downloads.
+  async function removeUnreadableEntries(paths) {
+    await removeKeys([...new Set(paths.map((path) => cursorPrefix + getCollectionPath(path)))]);
+    await removeKeys(paths.map((path) => entryPrefix + path));
+  }
+
+  async function eraseAllExcept(keptPaths) {
+    const { entryKeys, cursorKeys } = await listKeys();
+    const keptKeys = new Set(keptPaths.map((path) => entryPrefix + path));
+    await removeKeys(cursorKeys);
+    await removeKeys(entryKeys.filter((key) => !keptKeys.has(key)));
   }
 
   return {
     readAll,
-    eraseAll,
+    removeUnreadableEntries,
+    eraseAllExcept,
     writeEntries: (entriesByPath) => writeValues(entryPrefix, entriesByPath),
     writeCursors: (cursorsByPath) => writeValues(cursorPrefix, cursorsByPath),
   };

@@ -1,5 +1,5 @@
 import { isEqual } from 'es-toolkit/predicate';
-import { parseDocumentPath } from '../../domain/documentPaths.js';
+import { splitDocumentPath } from '../../domain/documentPaths.js';
 import { createSyncedEntry } from '../../domain/merge.js';
 import { createTaskQueue } from '../../utils/taskQueue.js';
 import { applyEntryChanges, createAccountStore } from './accountState.js';
@@ -15,15 +15,16 @@ export async function openLocalDatabase({ storage, userId, reportError }) {
   const enqueueTask = createTaskQueue();
   let isClosed = false;
 
-  const { entries, cursors, unreadableCount } = await accountStorage.readAll();
+  const { entries, cursors, unreadablePaths } = await accountStorage.readAll();
   store.setState({ ...applyEntryChanges(store.getState(), entries), cursors });
-  if (unreadableCount > 0) {
-    reportError(new Error(`skipped ${unreadableCount} unreadable storage entries`));
+  if (unreadablePaths.length > 0) {
+    reportError(new Error(`skipped ${unreadablePaths.length} unreadable storage entries`));
+    await accountStorage.removeUnreadableEntries(unreadablePaths).catch(reportError);
   }
 
   function getEntry(path) {
     const { documents, outbox } = store.getState();
-    const { collectionPath, id } = parseDocumentPath(path);
+    const { collectionPath, id } = splitDocumentPath(path);
     const document = documents[collectionPath]?.get(id);
     return outbox.get(path) ?? (document && createSyncedEntry(document));
   }
@@ -61,14 +62,20 @@ export async function openLocalDatabase({ storage, userId, reportError }) {
     });
   }
 
-  function close({ shouldErase }) {
-    return enqueueTask(async () => {
+  /** Resolves once the changes that were requested earlier are stored. Later ones reject. */
+  function close() {
+    return enqueueTask(() => {
       isClosed = true;
-      if (shouldErase) {
-        await accountStorage.eraseAll();
-      }
     });
   }
 
-  return { store, getEntry, changeEntries, changeCursors, close };
+  /** Closes the database and removes it from storage, except the outbox if `shouldKeepUnsent`. */
+  async function erase({ shouldKeepUnsent }) {
+    await close();
+    await accountStorage.eraseAllExcept(
+      shouldKeepUnsent ? [...store.getState().outbox.keys()] : [],
+    );
+  }
+
+  return { store, getEntry, changeEntries, changeCursors, close, erase };
 }

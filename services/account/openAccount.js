@@ -1,10 +1,12 @@
 import { createBackupActions } from '../backup/backupActions.js';
-import { flushOutbox } from '../sync/flushOutbox.js';
 import { createMembershipSync } from '../sync/membershipSync.js';
 import { reconcileMembership } from '../sync/reconcileMembership.js';
 import { startSync } from '../sync/startSync.js';
+import { trackSlowUploads } from '../sync/trackSlowUploads.js';
 import { openLocalDatabase } from './localDatabase.js';
 import { createMembershipActions } from './membershipActions.js';
+import { createOutboxActions } from './outboxActions.js';
+import { pruneTombstones } from './pruneTombstones.js';
 import { createRecordActions } from './recordActions.js';
 
 /**
@@ -13,14 +15,16 @@ import { createRecordActions } from './recordActions.js';
  */
 export async function openAccount(user, dependencies) {
   const database = await openLocalDatabase({ ...dependencies, userId: user.userId });
-  // A full disk must not keep the user from reading their records; sync repeats this step.
+  // A full disk must not keep the user from reading their records; the next launch repeats both.
   await reconcileMembership(database).catch(dependencies.reportError);
+  await pruneTombstones(database, dependencies.getNowMs()).catch(dependencies.reportError);
 
   const membership = createMembershipSync({ ...dependencies, database });
   const context = { ...dependencies, database, membership };
   const unsubscribeFromConnectivity = dependencies.connectivity.subscribe((isDeviceOnline) =>
     database.store.setState({ isDeviceOnline }),
   );
+  const stopTrackingUploads = trackSlowUploads(database.store);
   let stopSync = null;
 
   return {
@@ -29,16 +33,19 @@ export async function openAccount(user, dependencies) {
     ...createRecordActions(context),
     ...createMembershipActions(context),
     ...createBackupActions(context),
-    flushOutbox: () => flushOutbox(database),
+    ...createOutboxActions(context),
 
     startSync() {
       stopSync ??= startSync(context);
     },
 
-    close({ shouldErase }) {
+    close() {
       stopSync?.();
+      stopTrackingUploads();
       unsubscribeFromConnectivity();
-      return database.close({ shouldErase });
+      return database.close();
     },
+
+    erase: database.erase,
   };
 }

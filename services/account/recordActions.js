@@ -1,6 +1,6 @@
 import { buildCouplePath, buildRecordPath, buildUserPath } from '../../domain/documentPaths.js';
 import { calendarDateSchema, nicknameSchema } from '../../domain/fieldSchemas.js';
-import { getNextUpdatedAt } from '../../domain/merge.js';
+import { createPendingEntry, getNextUpdatedAt } from '../../domain/merge.js';
 import { RECORD_SCHEMAS } from '../../domain/recordSchemas.js';
 import { selectCoupleId } from './selectors.js';
 
@@ -31,7 +31,7 @@ export function createRecordActions({ database, createId, getNowMs }) {
         deleted: false,
       });
       const existsOnServer = entry?.existsOnServer ?? false;
-      return [[path, { document, status: 'pending', existsOnServer }]];
+      return [[path, createPendingEntry(document, { existsOnServer })]];
     });
     return document;
   }
@@ -49,7 +49,7 @@ export function createRecordActions({ database, createId, getNowMs }) {
         updatedAt: getNextUpdatedAt(entry.document, getNowMs()),
         updatedBy: userId,
       });
-      return [[path, { ...entry, document, status: 'pending' }]];
+      return [[path, createPendingEntry(document, entry)]];
     });
     return document;
   }

@@ -63,10 +63,13 @@ export function selectVenues(state) {
   return getVenues(selectRecords(state, 'places'));
 }
 
+export function selectRecordPath(state, collection, id) {
+  return buildRecordPath(selectCoupleId(state), collection, id);
+}
+
 /** Returns `synced`, `pending` or `failed`. */
 export function selectSyncStatus(state, collection, id) {
-  const path = buildRecordPath(selectCoupleId(state), collection, id);
-  return state.outbox.get(path)?.status ?? 'synced';
+  return state.outbox.get(selectRecordPath(state, collection, id))?.status ?? 'synced';
 }
 
 export function selectFailedCount(state) {

@@ -1,3 +1,4 @@
+import { createTransientError } from '../../api/backendErrors.js';
 import {
   advanceCursor,
   getDownloadStartMs,
@@ -10,35 +11,41 @@ import { subscribeWithRetry } from './subscribeWithRetry.js';
 export function downloadCollection({ backend, database, getNowMs, onError }, collectionPath) {
   const getCursor = () => database.store.getState().cursors.get(collectionPath);
   const buildPath = (id) => `${collectionPath}/${id}`;
-  const isSynced = (id) => !database.store.getState().outbox.has(buildPath(id));
 
-  function listSyncedIds() {
-    const documentsById = database.store.getState().documents[collectionPath] ?? new Map();
-    return [...documentsById.keys()].filter(isSynced);
+  function listSyncedRecords() {
+    const { documents, outbox } = database.store.getState();
+    const records = Array.from(documents[collectionPath]?.values() ?? []);
+    return records.filter(({ id }) => !outbox.has(buildPath(id)));
   }
 
-  function removePurgedRecords(candidateIds, serverDocuments) {
+  /** A record that was synced before a full download, is unchanged and is absent from it is purged. */
+  function removePurgedRecords(syncedRecords, serverDocuments) {
     const serverIds = new Set(serverDocuments.map(({ id }) => id));
+    const isUnchanged = (record) => database.getEntry(buildPath(record.id))?.document === record;
     return database.changeEntries(() =>
-      candidateIds
-        .filter((id) => !serverIds.has(id) && isSynced(id))
-        .map((id) => [buildPath(id), null]),
+      syncedRecords
+        .filter((record) => !serverIds.has(record.id) && isUnchanged(record))
+        .map(({ id }) => [buildPath(id), null]),
     );
   }
 
   function subscribe({ process, fail }) {
     const subscribedAtMs = getNowMs();
-    const isFullDownload = needsFullDownload(getCursor(), subscribedAtMs);
-    // A record that was synced before a full download and is absent from it has been purged.
-    let unconfirmedIds = isFullDownload ? listSyncedIds() : [];
+    let isFullDownload = needsFullDownload(getCursor(), subscribedAtMs);
+    const syncedRecords = isFullDownload ? listSyncedRecords() : [];
 
     async function storeChanges({ documents, maxSyncedAtMs }, isActive) {
       await storeServerDocuments(
         database,
         documents.map((document) => [buildPath(document.id), document]),
       );
-      await removePurgedRecords(unconfirmedIds, documents);
-      unconfirmedIds = [];
+      if (isFullDownload) {
+        await removePurgedRecords(syncedRecords, documents);
+        isFullDownload = false;
+      } else if (needsFullDownload(getCursor(), getNowMs())) {
+        // The app was suspended with this listener open. Its replacement downloads in full.
+        throw createTransientError(`the cursor of ${collectionPath} expired while subscribed`);
+      }
       // After a stop the records may be erased, and a cursor must never outlive them.
       if (isActive()) {
         const progress = { maxSyncedAtMs, subscribedAtMs, nowMs: getNowMs() };

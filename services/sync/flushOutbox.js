@@ -1,3 +1,4 @@
+import { createTransientError } from '../../api/backendErrors.js';
 import { selectPendingCount } from '../account/selectors.js';
 
 const STALL_TIMEOUT_MS = 15_000;
@@ -14,7 +15,7 @@ export function flushOutbox({ store }) {
     function rejectAsStalled() {
       unsubscribe();
       const message = `${previousCount} entries were still pending after ${STALL_TIMEOUT_MS} ms`;
-      reject(Object.assign(new Error(message), { code: 'deadline-exceeded' }));
+      reject(createTransientError(message, 'deadline-exceeded'));
     }
 
     function checkProgress(state) {

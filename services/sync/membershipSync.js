@@ -3,8 +3,11 @@ import { createTaskQueue } from '../../utils/taskQueue.js';
 import { reconcileMembership } from './reconcileMembership.js';
 import { storeServerDocuments } from './storeServerDocuments.js';
 
-/** Returns the operations that store the profile, the couple and the partner, one at a time. */
-export function createMembershipSync({ backend, database }) {
+/**
+ * Returns the operations that store the profile, the couple and the partner, one at a time. Calls
+ * `onProfileDeleted` when the server no longer has the profile that this phone holds.
+ */
+export function createMembershipSync({ backend, database, onProfileDeleted }) {
   const profilePath = buildUserPath(database.store.getState().userId);
   const enqueueTask = createTaskQueue();
 
@@ -24,20 +27,25 @@ export function createMembershipSync({ backend, database }) {
     ]);
   }
 
-  async function storeProfile(profile) {
-    if (profile && !database.getEntry(buildCouplePath(profile.coupleId))) {
-      await storeProfileWithCouple(profile);
-    } else {
-      await storeDocuments([[profilePath, profile]]);
-    }
-    database.store.setState({ hasCheckedProfile: true });
-  }
-
   async function refreshMembership() {
     const profile = await backend.fetchDocument(profilePath);
     if (profile) {
       await storeProfileWithCouple(profile);
+    } else if (database.getEntry(profilePath)) {
+      onProfileDeleted();
     }
+  }
+
+  async function storeProfile(profile) {
+    if (profile && database.getEntry(buildCouplePath(profile.coupleId))) {
+      await storeDocuments([[profilePath, profile]]);
+    } else if (profile) {
+      await storeProfileWithCouple(profile);
+    } else if (database.getEntry(profilePath)) {
+      // The empty snapshot may predate the profile's creation, so a second read confirms it.
+      await refreshMembership();
+    }
+    database.store.setState({ hasCheckedProfile: true });
   }
 
   return {

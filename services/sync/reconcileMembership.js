@@ -5,6 +5,7 @@ import {
   buildUserPath,
   parseDocumentPath,
 } from '../../domain/documentPaths.js';
+import { createPendingEntry } from '../../domain/merge.js';
 import { selectPartnerId, selectProfile } from '../account/selectors.js';
 
 /** Copies the unsent records of the couple that the server merged into the current one. */
@@ -22,8 +23,7 @@ function redirectUnsentRecords(database) {
       return [];
     }
     // The server may not have moved the record yet, so it is uploaded as a create.
-    const entry = { document: { ...document, coupleId }, status: 'pending', existsOnServer: false };
-    return [[targetPath, entry]];
+    return [[targetPath, createPendingEntry({ ...document, coupleId }, { existsOnServer: false })]];
   });
 }
 
@@ -37,10 +37,7 @@ function fillCounterparties(state) {
     .filter(([, { document }]) => document.counterpartyId === null)
     .map(([path, entry]) => {
       const counterpartyId = entry.document.paidBy === partnerId ? state.userId : partnerId;
-      return [
-        path,
-        { ...entry, document: { ...entry.document, counterpartyId }, status: 'pending' },
-      ];
+      return [path, createPendingEntry({ ...entry.document, counterpartyId }, entry)];
     });
 }
 

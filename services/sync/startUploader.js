@@ -1,5 +1,5 @@
 import { computeRetryDelayMs } from './backoff.js';
-import { uploadEntry } from './uploadEntry.js';
+import { createEntryUploader } from './entryUploader.js';
 
 const MAX_CONCURRENT_UPLOADS = 25;
 
@@ -9,6 +9,7 @@ const MAX_CONCURRENT_UPLOADS = 25;
  */
 export function startUploader(context) {
   const { database, onError } = context;
+  const uploadEntry = createEntryUploader(context);
   const uploadingPaths = new Set();
   const retryTimers = new Map();
   const failureCounts = new Map();
@@ -27,7 +28,7 @@ export function startUploader(context) {
   async function attemptUpload(path) {
     uploadingPaths.add(path);
     try {
-      await uploadEntry(context, path);
+      await uploadEntry(path);
       failureCounts.delete(path);
     } catch (error) {
       if (!isStopped) {

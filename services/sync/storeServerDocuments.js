@@ -1,22 +1,33 @@
 import { parseDocumentPath } from '../../domain/documentPaths.js';
 import { mergeServerDocument } from '../../domain/merge.js';
 
-/** Merges `[path, serverDocument]` pairs into `database` and records the edits that they replace. */
-export async function storeServerDocuments(database, serverDocuments) {
-  const replacedEdits = [];
-  await database.changeEntries(() =>
-    serverDocuments.map(([path, document]) => {
-      const { collection } = parseDocumentPath(path);
-      const merge = mergeServerDocument(collection, database.getEntry(path), document);
-      if (merge.hasReplacedEdit) {
-        replacedEdits.push({ path, document });
-      }
-      return [path, merge.entry];
-    }),
-  );
+/**
+ * Commits the `[path, { entry, hasReplacedEdit }]` pairs that `computeMerges` returns, and lists
+ * the replaced edits in the store so that the user is told.
+ */
+export async function commitMerges(database, computeMerges) {
+  let merges;
+  await database.changeEntries(() => {
+    merges = computeMerges();
+    return merges.map(([path, { entry }]) => [path, entry]);
+  });
+
+  const replacedEdits = merges
+    .filter(([, { hasReplacedEdit }]) => hasReplacedEdit)
+    .map(([path, { entry }]) => ({ path, document: entry.document }));
   if (replacedEdits.length > 0) {
     database.store.setState((state) => ({
       replacedEdits: [...state.replacedEdits, ...replacedEdits],
     }));
   }
+}
+
+/** Merges `[path, serverDocument]` pairs into `database`. */
+export function storeServerDocuments(database, serverDocuments) {
+  return commitMerges(database, () =>
+    serverDocuments.map(([path, document]) => {
+      const { collection } = parseDocumentPath(path);
+      return [path, mergeServerDocument(collection, database.getEntry(path), document)];
+    }),
+  );
 }
