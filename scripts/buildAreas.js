@@ -17,15 +17,24 @@ function encodeDetails({ code, nameKo, nameEn, polygons }) {
   return [nameKo, nameEn, ...degrees.map((value) => value.toFixed(5))].join('|');
 }
 
+function writeJsonFiles(contentsByFileName) {
+  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+  for (const [fileName, contents] of Object.entries(contentsByFileName)) {
+    writeFileSync(new URL(fileName, OUTPUT_DIRECTORY), JSON.stringify(contents));
+  }
+}
+
 const areas = readSourceAreas();
-const contentsByFileName = {
+writeJsonFiles({
   'areaCodes.json': areas.map(({ code }) => code),
   'areaDetails.json': areas.map(encodeDetails),
   'areaPolygons.json': areas.map(({ polygons }) => encodePolygons(polygons)),
   'dongGrid.json': buildDongGrid(areas),
-};
+});
 
-mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-for (const [fileName, contents] of Object.entries(contentsByFileName)) {
-  writeFileSync(new URL(fileName, OUTPUT_DIRECTORY), JSON.stringify(contents));
-}
+// This module uses the app's area catalog, which imports the files written above.
+const { buildSearchIndex, buildSearchScopes } = await import('./areas/buildSearchIndex.js');
+writeJsonFiles({
+  'searchIndex.json': buildSearchIndex(),
+  'searchScopes.json': buildSearchScopes(),
+});

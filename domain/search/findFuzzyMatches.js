@@ -1,0 +1,69 @@
+// fuse.js needs over 100 ms on Hermes to score every name, so it sees only a few candidates.
+import { uniq } from 'es-toolkit/array';
+import { range } from 'es-toolkit/math';
+import Fuse from 'fuse.js';
+import { findRowIndexes, getRowText, KEY_BOUNDARY } from './keyTable.js';
+import { isRowInScopes } from './parseQuery.js';
+import { detectKeyType } from './searchKey.js';
+
+const MIN_KEY_LENGTH = 5;
+const MAX_EDIT_RATIO = 0.3;
+const TRIGRAM_LENGTH = 3;
+const MAX_ROWS_PER_FRAGMENT = 60;
+const MAX_CANDIDATE_COUNT = 16;
+
+/** Returns parts of `nameKey`, of which a single typo leaves at least one intact. */
+function listFragments(nameKey) {
+  const middleOffset = Math.ceil(nameKey.length / 2);
+  return uniq([
+    KEY_BOUNDARY + nameKey.slice(0, middleOffset),
+    nameKey.slice(middleOffset),
+    // The second half is often little more than "dong", which selects too many rows.
+    KEY_BOUNDARY + nameKey.slice(0, TRIGRAM_LENGTH),
+    nameKey.slice(TRIGRAM_LENGTH),
+  ]);
+}
+
+/** Returns `{ rowIndex, text }` for the rows that share most trigrams with `nameKey`, in row order. */
+function selectCandidates(source, { nameKey, scopes }) {
+  const table = source.getTable(detectKeyType(nameKey));
+  const rowIndexes = listFragments(nameKey).flatMap((fragment) =>
+    findRowIndexes(table, fragment, {
+      limit: MAX_ROWS_PER_FRAGMENT,
+      acceptRow: (rowIndex) => isRowInScopes(source, rowIndex, scopes),
+    }),
+  );
+  const trigrams = range(nameKey.length - TRIGRAM_LENGTH + 1).map((offset) =>
+    nameKey.slice(offset, offset + TRIGRAM_LENGTH),
+  );
+
+  return uniq(rowIndexes)
+    .map((rowIndex) => {
+      const text = getRowText(table, rowIndex);
+      const sharedCount = trigrams.filter((trigram) => text.includes(trigram)).length;
+      return { rowIndex, text, sharedCount };
+    })
+    .sort(
+      (first, second) => second.sharedCount - first.sharedCount || first.rowIndex - second.rowIndex,
+    )
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .sort((first, second) => first.rowIndex - second.rowIndex);
+}
+
+/** Returns `{ source, rowIndex, text, rank }` for the rows within `maxEditCount` edits of `term`. */
+export function findFuzzyMatches(source, term, maxEditCount) {
+  if (term.nameKey.length < MIN_KEY_LENGTH) {
+    return [];
+  }
+  const candidates = selectCandidates(source, term);
+  // A score is the edit count over the key length, plus a small penalty for a match that starts
+  // inside the name, which the extra half edit allows for.
+  const threshold = Math.min((maxEditCount + 0.5) / term.nameKey.length, MAX_EDIT_RATIO);
+  const fuse = new Fuse(
+    candidates.map(({ text }) => text),
+    { threshold, includeScore: true, ignoreFieldNorm: true, isCaseSensitive: true },
+  );
+  return fuse
+    .search(term.nameKey)
+    .map(({ refIndex, score }) => ({ source, ...candidates[refIndex], rank: score }));
+}
