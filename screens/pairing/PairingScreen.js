@@ -1,57 +1,59 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect } from 'react';
-import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import { Button } from '../../components/base/Button.js';
-import { Card } from '../../components/base/Card.js';
-import { DateField } from '../../components/forms/DateField.js';
-import { TextField } from '../../components/forms/TextField.js';
-import { Header } from '../../components/layout/Header.js';
+import { useCallback, useEffect } from 'react';
 import { Screen } from '../../components/layout/Screen.js';
 import { ScrollContent } from '../../components/layout/ScrollContent.js';
-import { useAccount } from '../../contexts/SessionContext.js';
-import { useToday } from '../../contexts/TodayContext.js';
-import { calendarDateSchema, nicknameSchema } from '../../domain/fieldSchemas.js';
-import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useCouple } from '../../hooks/useCouple.js';
+import { EarlierRecordsSheet } from './EarlierRecordsSheet.js';
+import { InviteCodeCard } from './InviteCodeCard.js';
+import { PairingFooter } from './PairingFooter.js';
+import { PairingFormCard } from './PairingFormCard.js';
+import { PairingHeader } from './PairingHeader.js';
+import { StartDateCard } from './StartDateCard.js';
+import { useActiveInvite } from './useActiveInvite.js';
+import { usePairingForm } from './usePairingForm.js';
 
-const formSchema = z.object({ nickname: nicknameSchema, startDate: calendarDateSchema });
-
-export function PairingScreen({ navigation }) {
-  const { t } = useTranslation('pairing');
-  const { displayName, createCouple } = useAccount();
-  const { couple } = useCouple();
-  const today = useToday();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { nickname: displayName, startDate: today },
+export function PairingScreen({ navigation, route }) {
+  const { couple, partnerId } = useCouple();
+  const openMap = useCallback(() => navigation.popTo('Tabs', { screen: 'Map' }), [navigation]);
+  const form = usePairingForm({
+    initialMode: route.params?.mode ?? 'create',
+    onStartedSolo: openMap,
   });
-  const { field: startDate } = useController({ control, name: 'startDate' });
-  const [startSolo, isStarting] = useAsyncAction(
-    handleSubmit((values) => createCouple({ ...values, shouldCreateInvite: false })),
-    'pairing:failed',
-  );
+  const activeInvite = useActiveInvite();
+  const visibleInvite = form.mode === 'create' ? activeInvite : null;
+  // The new couple can arrive before the call returns, and the layout should hold still until then.
+  const isFirstRun = !couple || form.runningAction === 'solo';
 
   useEffect(() => {
-    if (couple) {
-      navigation.replace('Tabs');
+    if (partnerId) {
+      openMap();
     }
-  }, [couple, navigation]);
+  }, [partnerId, openMap]);
 
   return (
     <Screen
-      header={<Header title={t('title')} />}
-      footer={<Button label={t('startSolo')} isLoading={isStarting} onPress={startSolo} />}
+      header={
+        <PairingHeader mode={form.mode} isFirstRun={isFirstRun} onModeChange={form.changeMode} />
+      }
+      footer={
+        <PairingFooter
+          form={form}
+          isFirstRun={isFirstRun}
+          isWaitingForPartner={visibleInvite !== null}
+          onOpenMap={openMap}
+        />
+      }
     >
       <ScrollContent>
-        <Card>
-          <TextField control={control} name="nickname" label={t('nickname')} />
-        </Card>
-        <Card>
-          <DateField label={t('startDate')} value={startDate.value} onChange={startDate.onChange} />
-        </Card>
+        {visibleInvite ? (
+          <InviteCodeCard invite={visibleInvite} />
+        ) : (
+          <PairingFormCard form={form} isFirstRun={isFirstRun} />
+        )}
+        {form.mode === 'create' && <StartDateCard control={form.control} />}
       </ScrollContent>
+      {form.isChoiceRequired && (
+        <EarlierRecordsSheet onChoose={form.submitChoice} onClose={form.clearFailure} />
+      )}
     </Screen>
   );
 }

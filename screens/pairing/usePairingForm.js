@@ -1,0 +1,68 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useShowDialog } from '../../contexts/OverlayContext.js';
+import { useAccount } from '../../contexts/SessionContext.js';
+import { useToday } from '../../contexts/TodayContext.js';
+import { inviteFormSchema, suggestNickname } from '../../domain/inviteForm.js';
+import { useCouple } from '../../hooks/useCouple.js';
+import { PairedDialog } from './PartnerDialogs.js';
+import { useMembershipChange } from './useMembershipChange.js';
+
+/** Holds the Pairing screen's fields and submits them as the action `solo`, `create` or `join`. */
+export function usePairingForm({ initialMode, onStartedSolo }) {
+  const { t } = useTranslation('pairing');
+  const { displayName, createCouple, joinCouple } = useAccount();
+  const { profile } = useCouple();
+  const today = useToday();
+  const showDialog = useShowDialog();
+  const [latestAction, setLatestAction] = useState(null);
+  const { control, handleSubmit, setValue } = useForm({
+    resolver: zodResolver(inviteFormSchema),
+    defaultValues: {
+      mode: initialMode,
+      nickname: profile?.nickname ?? suggestNickname(displayName) ?? t('defaultNickname'),
+      startDate: today,
+      code: '',
+    },
+  });
+
+  const { runChange, isRunning, failureReason, clearFailure } = useMembershipChange(
+    async (action, { mode, ...request }) => {
+      setLatestAction(action);
+      if (action === 'join') {
+        await joinCouple(request);
+        showDialog(PairedDialog);
+      } else if (action === 'create') {
+        await createCouple({ ...request, shouldCreateInvite: true });
+      } else {
+        await createCouple({ ...request, shouldCreateInvite: false });
+        onStartedSolo();
+      }
+    },
+  );
+
+  function submitAction(action, earlierRecords = null) {
+    return handleSubmit((values) => runChange(action, { ...values, earlierRecords }))();
+  }
+
+  function changeMode(mode) {
+    clearFailure();
+    setValue('mode', mode);
+  }
+
+  const isChoiceRequired = failureReason === 'choiceRequired';
+  return {
+    control,
+    mode: useWatch({ control, name: 'mode' }),
+    changeMode,
+    submitAction,
+    runningAction: isRunning ? latestAction : null,
+    failureReason: isChoiceRequired ? null : failureReason,
+    clearFailure,
+    /** True when the server asks what to do with the records of an earlier relationship. */
+    isChoiceRequired,
+    submitChoice: (earlierRecords) => submitAction(latestAction, earlierRecords),
+  };
+}
