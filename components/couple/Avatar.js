@@ -6,12 +6,17 @@ import { Text } from '../base/Text.js';
 
 const FORMER_PARTNER_COLOR = CATEGORY_STYLES.other.color;
 
-/** A member's initial. Their colour follows their position in the couple, so both phones agree. */
-export function Avatar({ userId, size = 36, style }) {
+/** Returns a member's colour, which follows their index in the couple, so both phones agree. */
+export function useMemberColor(userId) {
   const { colors } = useTheme();
-  const { nickname, memberIndex } = useMember(userId);
-  const backgroundColor =
-    [colors.firstPartner, colors.secondPartner][memberIndex] ?? FORMER_PARTNER_COLOR;
+  const { memberIndex } = useMember(userId);
+  return [colors.firstPartner, colors.secondPartner][memberIndex] ?? FORMER_PARTNER_COLOR;
+}
+
+/** A member's initial on their colour. */
+export function Avatar({ userId, size = 36, style }) {
+  const { nickname } = useMember(userId);
+  const backgroundColor = useMemberColor(userId);
   // Destructuring iterates by code point, which keeps an emoji whole.
   const [initial] = nickname.toUpperCase();
 
