@@ -15,6 +15,7 @@ import { SessionProvider } from './contexts/SessionContext.js';
 import { ThemeProvider } from './contexts/ThemeContext.js';
 import { TodayProvider } from './contexts/TodayContext.js';
 import { RootNavigator } from './navigation/RootNavigator.js';
+import { ErrorBoundary } from './screens/error/ErrorBoundary.js';
 import { loadPreferenceStore } from './services/preferences.js';
 
 const FONT_SOURCES = {
@@ -56,13 +57,15 @@ export function App({ adapters, InsetsProvider = SafeAreaProvider, stackOptions 
           <PreferencesContext value={preferenceStore}>
             <LanguageProvider>
               <ThemeProvider>
-                <TodayProvider>
-                  <SessionProvider>
-                    <OverlayProvider>
-                      <RootNavigator stackOptions={stackOptions} />
-                    </OverlayProvider>
-                  </SessionProvider>
-                </TodayProvider>
+                <ErrorBoundary reportError={adapters.crashReporter.reportError}>
+                  <TodayProvider>
+                    <SessionProvider>
+                      <OverlayProvider>
+                        <RootNavigator stackOptions={stackOptions} />
+                      </OverlayProvider>
+                    </SessionProvider>
+                  </TodayProvider>
+                </ErrorBoundary>
               </ThemeProvider>
             </LanguageProvider>
           </PreferencesContext>

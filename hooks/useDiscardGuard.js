@@ -3,14 +3,12 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from './useConfirm.js';
 
-/** Asks before leaving a form while `isDirty`. Returns `closeForm`, which leaves without asking. */
-export function useDiscardGuard(isDirty) {
+/** Returns `confirmDiscard`, which resolves with whether the user gives up their unsaved input. */
+export function useConfirmDiscard() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const confirm = useConfirm();
-  const isClosingRef = useRef(false);
 
-  function confirmDiscard() {
+  return function confirmDiscard() {
     return confirm({
       icon: 'create',
       title: t('discard.title'),
@@ -19,7 +17,14 @@ export function useDiscardGuard(isDirty) {
       cancelLabel: t('discard.cancel'),
       isDestructive: true,
     });
-  }
+  };
+}
+
+/** Asks before leaving a form while `isDirty`. Returns `closeForm`, which leaves without asking. */
+export function useDiscardGuard(isDirty) {
+  const navigation = useNavigation();
+  const confirmDiscard = useConfirmDiscard();
+  const isClosingRef = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
     if (isClosingRef.current || (await confirmDiscard())) {

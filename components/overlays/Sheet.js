@@ -33,9 +33,9 @@ function SheetPanel({ title, subtitle, footer, onClose, children }) {
     .onEnd(({ translationY }) => {
       if (translationY > DISMISS_DISTANCE) {
         scheduleOnRN(onClose);
-      } else {
-        offsetY.set(withTiming(0, SLIDE_TIMING));
       }
+      // onClose may ask a question first and leave the sheet open.
+      offsetY.set(withTiming(0, SLIDE_TIMING));
     });
 
   const insetStyle = { marginTop: top + SPACING.xxl, paddingBottom: bottom + SPACING.md };

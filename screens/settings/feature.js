@@ -1,1 +1,7 @@
-export const screens = [];
+import { AboutScreen } from './AboutScreen.js';
+import { SettingsScreen } from './SettingsScreen.js';
+
+export const screens = [
+  { name: 'Settings', component: SettingsScreen },
+  { name: 'About', component: AboutScreen },
+];
