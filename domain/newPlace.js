@@ -1,8 +1,9 @@
 import { resolveArea } from './areas/resolveArea.js';
+import { findEntryMatchingPlace } from './michelin/michelinEntries.js';
 
 /**
- * Returns the fields of a new place, with its area resolved and optional fields defaulted.
- * `fields` needs name, category, status, lat, lng, venueId and createdBy.
+ * Returns the fields of a new place, with its area and Michelin entry resolved and optional fields
+ * defaulted. `fields` needs name, category, status, lat, lng, venueId and createdBy.
  */
 export function buildPlaceFields(fields) {
   return {
@@ -10,10 +11,10 @@ export function buildPlaceFields(fields) {
     stars: null,
     visitedAt: null,
     note: '',
-    michelinId: null,
     wasWish: false,
     isWishArea: false,
     ...fields,
     ...resolveArea(fields),
+    michelinId: fields.michelinId ?? findEntryMatchingPlace(fields)?.id ?? null,
   };
 }

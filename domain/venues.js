@@ -1,6 +1,7 @@
 import { compareVisits, isVisit, isWish } from './visits.js';
 
-function describeVenue(venueId, places) {
+/** Returns the venue of `places`, which are not deleted, in the format of groupVenues. */
+export function describeVenue(venueId, places) {
   const visits = places.filter(isVisit).sort((first, second) => compareVisits(second, first));
   const wish = places.find(isWish) ?? null;
   return {

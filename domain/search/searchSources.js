@@ -20,10 +20,10 @@ function buildBundledResult(row) {
     const { id, nameKo, nameEn, lat, lng } = findMichelinEntry(reference);
     return { id, kind, nameKo, nameEn, dongCode: areaCode, lat, lng };
   }
-  const { level, nameKo, nameEn, lat, lng } = getArea(areaCode);
   if (kind === 'alias') {
-    return { id: areaCode, kind, lat, lng, ...aliases[reference] };
+    return { id: areaCode, kind, ...aliases[reference] };
   }
+  const { level, nameKo, nameEn, lat, lng } = getArea(areaCode);
   const dongCode = level === 'dong' ? areaCode : null;
   return { id: areaCode, kind: level, nameKo, nameEn, dongCode, lat, lng };
 }

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Card } from '../../components/base/Card.js';
+import { Text } from '../../components/base/Text.js';
+import { Touchable } from '../../components/base/Touchable.js';
+import { DistinctionBadge } from '../../components/places/DistinctionBadge.js';
+import { GradeBadge } from '../../components/places/GradeBadge.js';
+import { StarRating } from '../../components/places/StarRating.js';
+import { RecordSyncStatus } from '../../components/sync/RecordSyncStatus.js';
+import { SPACING } from '../../constants/theme.js';
+import { findMichelinEntry } from '../../domain/michelin/michelinEntries.js';
+import { useFormatPlace } from '../../hooks/useFormatPlace.js';
+
+// Below this window width, relative to the font scale, stars beside the name would truncate it.
+const MIN_INLINE_STARS_WIDTH = 360;
+
+export const RankedVenueCard = memo(function RankedVenueCard({ venue, rank }) {
+  const { place, visits, stars, grade, michelinId } = venue;
+  const { t } = useTranslation('michelin');
+  const navigation = useNavigation();
+  const { formatPlaceSummary } = useFormatPlace();
+  const { width, fontScale } = useWindowDimensions();
+  const hasInlineStars = width / fontScale >= MIN_INLINE_STARS_WIDTH;
+  const entry = findMichelinEntry(michelinId);
+  const summary =
+    visits.length > 1
+      ? t('ours.revisited', {
+          area: formatPlaceSummary({ dongCode: place.dongCode }),
+          count: visits.length,
+        })
+      : formatPlaceSummary(place);
+
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        onPress={() => navigation.navigate('PlaceDetail', { placeId: place.id })}
+        style={styles.button}
+      >
+        <Text variant="section" color="muted" isCentered isTabular style={styles.rank}>
+          {rank}
+        </Text>
+        <View style={styles.body}>
+          <View style={styles.nameRow}>
+            <Text variant="itemTitle" numberOfLines={2} style={styles.name}>
+              {place.name}
+            </Text>
+            {entry && (
+              <DistinctionBadge distinction={entry.distinction} size={14} showsLabel={false} />
+            )}
+          </View>
+          <Text variant="caption" color="muted" numberOfLines={2}>
+            {summary}
+          </Text>
+          {!hasInlineStars && <StarRating stars={stars} size={13} />}
+        </View>
+        {hasInlineStars && <StarRating stars={stars} size={13} />}
+        <GradeBadge grade={grade} />
+      </Touchable>
+      <RecordSyncStatus collection="places" id={place.id} style={styles.syncStatus} />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { marginBottom: 10, padding: 0 },
+  button: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, padding: SPACING.md },
+  rank: { minWidth: 26 },
+  body: { flex: 1, gap: 1 },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  name: { flexShrink: 1 },
+  syncStatus: { marginHorizontal: SPACING.md, marginBottom: SPACING.md },
+});
