@@ -121,5 +121,14 @@ export const GRADE_COLORS = {
   C: { fill: '#E9E8F0', text: '#55527A' },
 };
 
+/** The roulette wheel's segments repeat these. */
+export const WHEEL_COLORS = [
+  { fill: '#6246EA', text: '#FFFFFF' },
+  { fill: '#E9E4FF', text: '#1C1740' },
+  { fill: '#FFD9E3', text: '#1C1740' },
+  { fill: '#CDC2FF', text: '#1C1740' },
+  { fill: '#FFEDBF', text: '#1C1740' },
+];
+
 /** The fill opacity of an area, indexed by its shade step. */
 export const CLAIM_OPACITIES = [0, 0.4, 0.65, 0.95];

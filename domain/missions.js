@@ -62,6 +62,11 @@ export function buildCompletion(mission, completedAt) {
   return { state: 'completed', progress: mission.target, completedAt };
 }
 
+/** Returns whether the couple can change the counter of an evaluated mission on `today`. */
+export function hasOpenCounter(mission, today) {
+  return mission.type === 'custom' && mission.state === 'active' && isInPeriod(today, mission);
+}
+
 /** Returns the changes that add `step` to the counter of a `custom` mission. */
 export function buildCounterChanges(mission, { step, nowMs }) {
   if (mission.state === 'completed') {
@@ -102,10 +107,10 @@ export function listAdvancedMissions(missions, { visit, claims }) {
   );
 }
 
-/** Returns whether `missions` holds an attempt at the same goal that ends after `mission`. */
-export function hasLaterAttempt(mission, missions) {
+/** Returns whether `mission` is expired, and no attempt at its goal in `missions` ends later. */
+export function canRetryMission(mission, missions) {
   const getGoalKey = ({ templateId, title }) => templateId ?? title;
-  return missions.some(
-    (other) => other.periodEnd > mission.periodEnd && getGoalKey(other) === getGoalKey(mission),
-  );
+  const isLaterAttempt = (other) =>
+    other.periodEnd > mission.periodEnd && getGoalKey(other) === getGoalKey(mission);
+  return mission.state === 'expired' && !missions.some(isLaterAttempt);
 }

@@ -1,0 +1,63 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/base/Card.js';
+import { Chip } from '../../components/base/Chip.js';
+import { Text } from '../../components/base/Text.js';
+import { DateField } from '../../components/forms/DateField.js';
+import { SPACING } from '../../constants/theme.js';
+import { useToday } from '../../contexts/TodayContext.js';
+import { getCalendarPeriod, isSamePeriod, PERIOD_UNITS } from '../../domain/missionPeriods.js';
+
+export function MissionPeriodFields({ control }) {
+  const { t } = useTranslation('missions');
+  const today = useToday();
+  // The order of the dates is reported on periodEnd, so a new start revalidates that field.
+  const start = useController({ control, name: 'periodStart', rules: { deps: 'periodEnd' } });
+  const end = useController({ control, name: 'periodEnd' });
+  const period = { periodStart: start.field.value, periodEnd: end.field.value };
+
+  function selectUnit(unit) {
+    const { periodStart, periodEnd } = getCalendarPeriod(unit, today);
+    end.field.onChange(periodEnd);
+    start.field.onChange(periodStart);
+  }
+
+  return (
+    <Card style={styles.card}>
+      <Text variant="captionStrong" color="muted">
+        {t('form.period')}
+      </Text>
+      <View role="radiogroup" aria-label={t('form.period')} style={styles.units}>
+        {PERIOD_UNITS.map((unit) => (
+          <Chip
+            key={unit}
+            role="radio"
+            label={t(`units.${unit}`)}
+            isSelected={isSamePeriod(period, getCalendarPeriod(unit, today))}
+            onPress={() => selectUnit(unit)}
+            style={styles.unit}
+          />
+        ))}
+      </View>
+      <DateField
+        label={t('form.periodStart')}
+        value={period.periodStart}
+        error={start.fieldState.error}
+        onChange={start.field.onChange}
+      />
+      <DateField
+        label={t('form.periodEnd')}
+        value={period.periodEnd}
+        error={end.fieldState.error}
+        onChange={end.field.onChange}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xs },
+  units: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  unit: { flexGrow: 1, flexBasis: '40%' },
+});
