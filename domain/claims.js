@@ -1,6 +1,14 @@
-import { SEOUL_REGION_CODE } from '../constants/areas.js';
-import { listDongCodes, listRegionCodes } from './areas/areaCatalog.js';
+import { orderBy } from 'es-toolkit/array';
+import { KOREA_BOUNDS, SEOUL_REGION_CODE } from '../constants/areas.js';
+import {
+  getAreaBounds,
+  getAreaLevel,
+  listDongCodes,
+  listRegionCodes,
+} from './areas/areaCatalog.js';
 import { compareVisits, isVisit } from './visits.js';
+
+export const LAYERS = ['seoul', 'korea'];
 
 /**
  * Returns a Map of dong or region code to `{ areaCode, firstPlaceId, firstVisitedAt, visitCount }`
@@ -40,15 +48,32 @@ export function computeClaims(places) {
   return claims;
 }
 
+export function listClaimedDongCodes(claims) {
+  return Array.from(claims.keys()).filter((areaCode) => getAreaLevel(areaCode) === 'dong');
+}
+
 /** Returns `{ claimedCount, totalCount, ratio }` for `areaCodes`. */
 export function computeProgress(claims, areaCodes) {
   const claimedCount = areaCodes.filter((areaCode) => claims.has(areaCode)).length;
   return { claimedCount, totalCount: areaCodes.length, ratio: claimedCount / areaCodes.length };
 }
 
+/** Orders districts or regions by the share of their dongs that is claimed, highest first. */
+export function sortByProgress(claims, areaCodes) {
+  const areas = areaCodes.map((areaCode) => ({
+    areaCode,
+    ratio: computeProgress(claims, listDongCodes(areaCode)).ratio,
+  }));
+  return orderBy(areas, ['ratio', 'areaCode'], ['desc', 'asc']).map(({ areaCode }) => areaCode);
+}
+
 /** Lists the areas that a layer counts: Seoul's dongs for `seoul`, the regions for `korea`. */
 export function listLayerAreaCodes(layer) {
   return layer === 'seoul' ? listDongCodes(SEOUL_REGION_CODE) : listRegionCodes();
+}
+
+export function getLayerBounds(layer) {
+  return layer === 'seoul' ? getAreaBounds(SEOUL_REGION_CODE) : KOREA_BOUNDS;
 }
 
 /** Returns the shade step of `claim`: 0 when undefined, 1 for one visit, 2 for 2 to 4, else 3. */

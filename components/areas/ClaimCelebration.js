@@ -11,6 +11,7 @@ import { useClaims } from '../../hooks/useRecords.js';
 import { useShowOnMap } from '../../hooks/useShowOnMap.js';
 import { Button } from '../base/Button.js';
 import { Text } from '../base/Text.js';
+import { PlaceMissionProgress } from '../missions/PlaceMissionProgress.js';
 import { Confetti } from '../overlays/Confetti.js';
 import { Dialog } from '../overlays/Dialog.js';
 import { AreaOutline } from './AreaOutline.js';
@@ -90,6 +91,7 @@ export function ClaimCelebration({ placeId, dongCode, regionCode, isNewRegion, o
       }
     >
       {isNewRegion && <NewRegionRow regionCode={regionCode} />}
+      <PlaceMissionProgress placeId={placeId} />
     </Dialog>
   );
 }

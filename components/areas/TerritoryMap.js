@@ -1,15 +1,9 @@
 import { memo } from 'react';
 import Svg, { Circle } from 'react-native-svg';
-import {
-  DOKDO_LOCATION,
-  DOKDO_REGION_CODE,
-  KOREA_BOUNDS,
-  SEOUL_REGION_CODE,
-} from '../../constants/areas.js';
+import { DOKDO_LOCATION, DOKDO_REGION_CODE } from '../../constants/areas.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
-import { getAreaBounds } from '../../domain/areas/areaCatalog.js';
 import { fitViewport, projectPoint } from '../../domain/areas/areaPaths.js';
-import { listLayerAreaCodes } from '../../domain/claims.js';
+import { getLayerBounds, listLayerAreaCodes } from '../../domain/claims.js';
 import { ClaimPaths } from './ClaimPaths.js';
 
 /** The palette of a map on the brand gradient. */
@@ -24,8 +18,7 @@ const DOKDO_POINT = projectPoint(DOKDO_LOCATION);
 
 /** Returns the viewport of a TerritoryMap; its `toPixels` positions views above the map. */
 export function fitLayerViewport(layer, { width, height }) {
-  const bounds = layer === 'seoul' ? getAreaBounds(SEOUL_REGION_CODE) : KOREA_BOUNDS;
-  return fitViewport(bounds, { width, height, padding: 2 });
+  return fitViewport(getLayerBounds(layer), { width, height, padding: 2 });
 }
 
 /** Draws the `seoul` or `korea` layer with its `claims` shaded. ClaimPaths describes `palette`. */

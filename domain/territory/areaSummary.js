@@ -1,4 +1,6 @@
 import { partition } from 'es-toolkit/array';
+import { getAreaLevel, listDistrictCodes, listDongCodes } from '../areas/areaCatalog.js';
+import { sortByProgress } from '../claims.js';
 import { compareVisits, isVisit } from '../visits.js';
 
 function isInArea({ dongCode }, areaCode) {
@@ -34,4 +36,19 @@ export function listAreaPlaces(venues, areaCode) {
     visits: visits.sort((first, second) => compareVisits(second, first)),
     wishes: wishes.sort((first, second) => second.createdAt - first.createdAt),
   };
+}
+
+/**
+ * Returns the `{ districtCodes, unclaimedDongCodes, claimedDongCodes }` of a region or district. A
+ * region has hundreds of unclaimed dongs, so it lists its districts instead.
+ */
+export function listAreaParts(claims, areaCode) {
+  const [claimedDongCodes, unclaimedDongCodes] = partition(listDongCodes(areaCode), (dongCode) =>
+    claims.has(dongCode),
+  );
+  if (getAreaLevel(areaCode) === 'district') {
+    return { districtCodes: [], unclaimedDongCodes, claimedDongCodes };
+  }
+  const districtCodes = sortByProgress(claims, listDistrictCodes(areaCode));
+  return { districtCodes, unclaimedDongCodes: [], claimedDongCodes };
 }

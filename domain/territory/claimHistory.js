@@ -7,7 +7,7 @@ import {
   toCalendarDate,
 } from '../../utils/calendarDate.js';
 import { compareStrings } from '../../utils/text.js';
-import { getAreaLevel } from '../areas/areaCatalog.js';
+import { listClaimedDongCodes } from '../claims.js';
 
 const MIN_MONTH_COUNT = 6;
 
@@ -18,10 +18,6 @@ export function listClaimsNewestFirst(claims) {
       compareStrings(second.firstVisitedAt, first.firstVisitedAt) ||
       compareStrings(first.areaCode, second.areaCode),
   );
-}
-
-export function listClaimedDongCodes(claims) {
-  return Array.from(claims.keys()).filter((areaCode) => getAreaLevel(areaCode) === 'dong');
 }
 
 /**

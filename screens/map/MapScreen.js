@@ -1,38 +1,106 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Card } from '../../components/base/Card.js';
-import { Text } from '../../components/base/Text.js';
-import { BaseMap } from '../../components/map/BaseMap.js';
-import { SEOUL_REGION_CODE } from '../../constants/areas.js';
+import { AreaSheet } from '../../components/areas/AreaSheet.js';
+import { LocationProblemNotice } from '../../components/places/LocationProblemNotice.js';
 import { SPACING } from '../../constants/theme.js';
-import { getAreaBounds } from '../../domain/areas/areaCatalog.js';
-import { computeProgress, listLayerAreaCodes } from '../../domain/claims.js';
-import { useClaims } from '../../hooks/useRecords.js';
-import { convertBoundsToRegion, fromCoordinate } from '../../utils/mapRegion.js';
+import { usePreference } from '../../contexts/PreferencesContext.js';
+import { getArea } from '../../domain/areas/areaCatalog.js';
+import { findPressedAreaCode } from '../../domain/map/areaOverlays.js';
+import { findExpansionRegion } from '../../domain/map/pinClusters.js';
+import { getPinTarget } from '../../domain/map/pins.js';
+import { getLayerRegion } from '../../domain/map/viewport.js';
+import { useBottomInset } from '../../hooks/useBottomInset.js';
+import { AreaCard } from './AreaCard.js';
+import { MapCanvas } from './MapCanvas.js';
+import { MapControls } from './MapControls.js';
+import { MapHeader } from './MapHeader.js';
+import { PinCard } from './PinCard.js';
+import { PinListSheet } from './PinListSheet.js';
+import { useMapCamera } from './useMapCamera.js';
+import { useMapSelection } from './useMapSelection.js';
+import { useMyLocation } from './useMyLocation.js';
 
-export function MapScreen({ navigation }) {
-  const { top } = useSafeAreaInsets();
-  const { claimedCount, totalCount } = computeProgress(useClaims(), listLayerAreaCodes('seoul'));
+export function MapScreen() {
+  const paddingBottom = useBottomInset() + SPACING.lg;
+  const [layer, setLayer] = usePreference('mapLayer');
+  const { viewport, moveCamera, cameraProps } = useMapCamera(layer);
+  const [selection, setTarget] = useMapSelection(moveCamera);
+  const { showMyLocation, isLocating, hasLocated, problem, clearProblem } =
+    useMyLocation(moveCamera);
+  const [areaSheetProps, setAreaSheetProps] = useState(null);
+  const [listedPins, setListedPins] = useState(null);
+
+  function changeLayer(nextLayer) {
+    setLayer(nextLayer);
+    setTarget(null);
+    moveCamera(getLayerRegion(nextLayer));
+  }
+
+  /** A press dismisses what is open; with nothing open, it opens the pressed area. */
+  function handleLocationPress(mapLocation) {
+    if (selection || problem) {
+      setTarget(null);
+      clearProblem();
+      return;
+    }
+    const areaCode = findPressedAreaCode(mapLocation, { layer, zoom: viewport.zoom });
+    setAreaSheetProps(areaCode && { areaCode, mapLocation });
+  }
+
+  function selectPin(pin) {
+    clearProblem();
+    setTarget(getPinTarget(pin));
+  }
+
+  function expandCluster(pins) {
+    const region = findExpansionRegion(pins, viewport.zoom);
+    if (region) {
+      moveCamera(region);
+    } else {
+      setListedPins(pins);
+    }
+  }
+
+  function openSelectedArea() {
+    const { areaCode, landmark } = selection;
+    setAreaSheetProps({ areaCode, mapLocation: landmark ?? getArea(areaCode) });
+  }
 
   return (
     <View style={styles.screen}>
-      <BaseMap
-        testID="territory-map"
-        initialRegion={convertBoundsToRegion(getAreaBounds(SEOUL_REGION_CODE))}
-        onLongPress={({ nativeEvent }) =>
-          navigation.navigate('PlaceForm', {
-            initialValues: fromCoordinate(nativeEvent.coordinate),
-          })
-        }
+      <MapCanvas
+        layer={layer}
+        viewport={viewport}
+        selection={selection}
+        showsUserLocation={hasLocated}
+        onPressLocation={handleLocationPress}
+        onPressPin={selectPin}
+        onPressCluster={expandCluster}
+        {...cameraProps}
       />
-      <Card style={[styles.counter, { marginTop: top + SPACING.sm }]}>
-        <Text variant="title">{`${claimedCount} / ${totalCount}`}</Text>
-      </Card>
+      <MapHeader layer={layer} onLayerChange={changeLayer} />
+      <View style={[styles.footer, { paddingBottom }]}>
+        <LocationProblemNotice problem={problem} onRetry={showMyLocation} />
+        {!selection && <MapControls isLocating={isLocating} onLocate={showMyLocation} />}
+        {selection?.pin && <PinCard key={selection.pin.id} pin={selection.pin} />}
+        {selection && !selection.pin && <AreaCard {...selection} onPress={openSelectedArea} />}
+      </View>
+      {areaSheetProps && <AreaSheet {...areaSheetProps} onClose={() => setAreaSheetProps(null)} />}
+      {listedPins && (
+        <PinListSheet pins={listedPins} onSelect={selectPin} onClose={() => setListedPins(null)} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  counter: { marginHorizontal: SPACING.page },
+  footer: {
+    position: 'absolute',
+    left: SPACING.page,
+    right: SPACING.page,
+    bottom: 0,
+    gap: 10,
+    pointerEvents: 'box-none',
+  },
 });

@@ -1,1 +1,5 @@
-export const screens = [];
+import { MapSearchScreen } from './MapSearchScreen.js';
+
+export const screens = [
+  { name: 'MapSearch', component: MapSearchScreen, options: { animation: 'fade' } },
+];

@@ -3,14 +3,25 @@ import { useImperativeHandle, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../../contexts/ThemeContext.js';
 import { toCoordinate } from '../../../utils/mapRegion.js';
-import { LabelLayer, LandLayer } from './BaseLayers.js';
 import { getLocationAt } from './camera.js';
-import { MarkerLayerContext } from './overlays.js';
+import { LabelLayer } from './LabelLayer.js';
+import { LandLayer } from './LandLayer.js';
+import { MarkerLayerContext, UserLocationMarker } from './overlays.js';
 import { useCamera } from './useCamera.js';
 import { usePressHandlers } from './usePressHandlers.js';
 
 /** The props of react-native-maps' MapView that the app uses, over the bundled boundaries. */
-export function MapView({ ref, style, testID, onPress, onLongPress, children, ...cameraProps }) {
+export function MapView({
+  ref,
+  style,
+  testID,
+  onPress,
+  onLongPress,
+  onMarkerPress,
+  showsUserLocation,
+  children,
+  ...cameraProps
+}) {
   const { isDark } = useTheme();
   const elementRef = useRef(null);
   const [markerElement, setMarkerElement] = useState(null);
@@ -38,8 +49,11 @@ export function MapView({ ref, style, testID, onPress, onLongPress, children, ..
           <svg aria-hidden>
             <g transform={view.camera.toString()}>
               <LandLayer view={view} />
-              <MarkerLayerContext value={{ camera: view.camera, element: markerElement }}>
+              <MarkerLayerContext
+                value={{ camera: view.camera, element: markerElement, onMarkerPress }}
+              >
                 {children}
+                {showsUserLocation && <UserLocationMarker />}
               </MarkerLayerContext>
             </g>
             <LabelLayer view={view} />

@@ -3,6 +3,9 @@ import { zoomIdentity } from 'd3-zoom';
 import { projectPoint, unprojectPoint } from '../../../domain/areas/areaPaths.js';
 import { convertRegionToBounds, fromCoordinate, toCoordinate } from '../../../utils/mapRegion.js';
 
+/** The pixels per unit from which the base map draws each level. */
+export const MIN_SCALES = { district: 0.03, dong: 0.29 };
+
 export function getLocationAt(camera, pixel) {
   const [x, y] = camera.invert(pixel);
   return unprojectPoint({ x, y });
@@ -46,4 +49,10 @@ export function getRegion(camera, frame) {
     latitudeDelta: topLeft.lat - bottomRight.lat,
     longitudeDelta: bottomRight.lng - topLeft.lng,
   };
+}
+
+export function getVisibleBounds({ camera, size }) {
+  const { lat: north, lng: west } = getLocationAt(camera, [0, 0]);
+  const { lat: south, lng: east } = getLocationAt(camera, [size.width, size.height]);
+  return { south, west, north, east };
 }

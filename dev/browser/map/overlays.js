@@ -1,11 +1,10 @@
 import { createContext, use, useMemo } from 'react';
 import { createPortal } from 'react-dom';
-import { Image } from 'react-native';
 import { buildRingsPath } from '../../../domain/areas/areaPaths.js';
-import { fromCoordinate } from '../../../utils/mapRegion.js';
+import { fromCoordinate, toCoordinate } from '../../../utils/mapRegion.js';
 import { getPixelOf } from './camera.js';
 
-/** Holds `{ camera, element }`, where `element` is the HTML layer above the map's SVG. */
+/** Holds `{ camera, element, onMarkerPress }`; `element` is the HTML layer above the map's SVG. */
 export const MarkerLayerContext = createContext(null);
 
 export function Polygon({ coordinates, holes, fillColor, strokeColor, strokeWidth, testID }) {
@@ -28,34 +27,42 @@ export function Polygon({ coordinates, holes, fillColor, strokeColor, strokeWidt
   );
 }
 
-export function Marker({
-  coordinate,
-  anchor = { x: 0.5, y: 1 },
-  image,
-  zIndex,
-  accessibilityLabel,
-  onPress,
-  children,
-}) {
-  const { camera, element } = use(MarkerLayerContext);
+export function Marker({ identifier, coordinate, anchor, zIndex, accessibilityLabel, children }) {
+  const { camera, element, onMarkerPress } = use(MarkerLayerContext);
   const [x, y] = getPixelOf(camera, fromCoordinate(coordinate));
   const transform = `translate(${x}px, ${y}px) translate(${-100 * anchor.x}%, ${-100 * anchor.y}%)`;
 
   function handleClick(event) {
     event.stopPropagation();
-    onPress?.({ nativeEvent: { coordinate } });
+    onMarkerPress?.({ nativeEvent: { id: identifier, coordinate } });
   }
 
   return createPortal(
     <div
       className="map-marker"
-      role={onPress ? 'button' : 'img'}
+      role={identifier ? 'button' : 'img'}
       aria-label={accessibilityLabel}
       onClick={handleClick}
       style={{ transform, zIndex }}
     >
-      {image ? <Image source={image} /> : children}
+      {children}
     </div>,
     element,
+  );
+}
+
+/** The dot of `showsUserLocation`, at the position of the location stand-in. */
+export function UserLocationMarker() {
+  const { position } = window.previewLocation;
+  return (
+    position && (
+      <Marker
+        coordinate={toCoordinate(position)}
+        anchor={{ x: 0.5, y: 0.5 }}
+        accessibilityLabel="Current position"
+      >
+        <div className="map-user-location" />
+      </Marker>
+    )
   );
 }

@@ -1,0 +1,65 @@
+import { orderBy } from 'es-toolkit/array';
+import { useLanguage } from '../../../contexts/LanguageContext.js';
+import {
+  filterAreaCodesInBounds,
+  getArea,
+  getMainlandBounds,
+  listDistrictCodes,
+  listDongCodesInBounds,
+  listRegionCodes,
+} from '../../../domain/areas/areaCatalog.js';
+import { formatAreaName } from '../../../domain/areas/areaLabels.js';
+import { getPixelOf, getVisibleBounds, MIN_SCALES } from './camera.js';
+
+const CHARACTER_WIDTHS = { en: 5.4, ko: 9 };
+const LABEL_GAP = { x: 8, y: 20 };
+// A label may overhang its area, up to this multiple of the area's width.
+const MAX_OVERHANG_RATIOS = { region: 3, district: 1.2, dong: 1 };
+
+function listLabelledAreaCodes(view) {
+  const bounds = getVisibleBounds(view);
+  if (view.camera.k >= MIN_SCALES.dong) {
+    return listDongCodesInBounds(bounds);
+  }
+  const areaCodes = view.camera.k >= MIN_SCALES.district ? listDistrictCodes() : listRegionCodes();
+  return filterAreaCodesInBounds(areaCodes, bounds);
+}
+
+function measureLabel(areaCode, camera, language) {
+  const area = getArea(areaCode);
+  const { west, east } = getMainlandBounds(areaCode);
+  const [x, y] = getPixelOf(camera, area);
+  const [left] = getPixelOf(camera, { lat: area.lat, lng: west });
+  const [right] = getPixelOf(camera, { lat: area.lat, lng: east });
+  const text = formatAreaName(areaCode, language);
+  const maxWidth = (right - left) * MAX_OVERHANG_RATIOS[area.level];
+  return { ...area, text, x, y, width: text.length * CHARACTER_WIDTHS[language], maxWidth };
+}
+
+function areLabelsOverlapping(first, second) {
+  return (
+    Math.abs(first.x - second.x) < (first.width + second.width) / 2 + LABEL_GAP.x &&
+    Math.abs(first.y - second.y) < LABEL_GAP.y
+  );
+}
+
+/** Names the areas that have room for it. Seoul's win an overlap, and then the wider area. */
+export function LabelLayer({ view }) {
+  const language = useLanguage();
+  const candidates = listLabelledAreaCodes(view)
+    .map((areaCode) => measureLabel(areaCode, view.camera, language))
+    .filter(({ width, maxWidth }) => width <= maxWidth);
+
+  const labels = [];
+  for (const candidate of orderBy(candidates, ['isSeoul', 'maxWidth'], ['desc', 'desc'])) {
+    if (!labels.some((label) => areLabelsOverlapping(label, candidate))) {
+      labels.push(candidate);
+    }
+  }
+
+  return labels.map(({ code, text, x, y }) => (
+    <text key={code} className="map-label" x={x} y={y}>
+      {text}
+    </text>
+  ));
+}

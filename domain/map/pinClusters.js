@@ -1,0 +1,70 @@
+import { memoize } from 'es-toolkit/function';
+import { clamp } from 'es-toolkit/math';
+import Supercluster from 'supercluster';
+import { computeBounds, computeDistanceMeters, getBoundsCenter } from '../../utils/geometry.js';
+import { createRegionAround } from '../../utils/mapRegion.js';
+import { getTileSpanDegrees, MAX_ZOOM, TILE_SIZE } from './viewport.js';
+
+const CLUSTER_RADIUS_POINTS = 48;
+// Pins this close stay clustered at MAX_ZOOM.
+const SAME_SPOT_METERS = 25;
+const EXPANSION_MARGIN_SCALE = 2;
+
+function toFeature(pin) {
+  return { properties: pin, geometry: { type: 'Point', coordinates: [pin.lng, pin.lat] } };
+}
+
+/**
+ * Returns `listMarkers(viewport)`, which lists single pins and clusters of
+ * `{ id, lat, lng, pinCount, listPins }`. A zoom level is indexed when it is first shown, so a change
+ * to `pins` costs one level instead of all of them.
+ */
+export function createPinClusterer(pins) {
+  const features = pins.map(toFeature);
+  const getIndex = memoize((zoom) =>
+    new Supercluster({
+      minZoom: zoom,
+      maxZoom: zoom,
+      radius: CLUSTER_RADIUS_POINTS,
+      extent: TILE_SIZE,
+    }).load(features),
+  );
+
+  return function listMarkers({ bounds: { west, south, east, north }, zoom }) {
+    const index = getIndex(zoom);
+    return index.getClusters([west, south, east, north], zoom).map(({ properties, geometry }) => {
+      if (!properties.cluster) {
+        return properties;
+      }
+      const [lng, lat] = geometry.coordinates;
+      return {
+        // Supercluster renumbers every cluster when one pin is added, which would remount them all.
+        id: `${properties.point_count}@${lat},${lng}`,
+        lat,
+        lng,
+        pinCount: properties.point_count,
+        listPins: () =>
+          index.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties),
+      };
+    });
+  };
+}
+
+/** Returns a region closer than `zoom` that spreads `pins` out, or null if they share one spot. */
+export function findExpansionRegion(pins, zoom) {
+  const bounds = computeBounds(pins.map(({ lat, lng }) => [lat, lng]));
+  const { south, west, north, east } = bounds;
+  const diagonalMeters = computeDistanceMeters(
+    { lat: south, lng: west },
+    { lat: north, lng: east },
+  );
+  if (zoom >= MAX_ZOOM || diagonalMeters < SAME_SPOT_METERS) {
+    return null;
+  }
+  const spanDegrees = clamp(
+    Math.max(north - south, east - west) * EXPANSION_MARGIN_SCALE,
+    getTileSpanDegrees(MAX_ZOOM),
+    getTileSpanDegrees(zoom + 1),
+  );
+  return createRegionAround(getBoundsCenter(bounds), spanDegrees);
+}

@@ -1,0 +1,34 @@
+import { clamp } from 'es-toolkit/math';
+import { convertBoundsToRegion, convertRegionToBounds } from '../../utils/mapRegion.js';
+import { getLayerBounds } from '../claims.js';
+
+export const TILE_SIZE = 256;
+export const MAX_ZOOM = 18;
+
+// Overlays extend past the reported region, so that a short pan reveals no gap. The vertical factor
+// is larger because Google's region excludes the strips that `mapPadding` reserves.
+const OVERSCAN = { horizontal: 1.5, vertical: 2.5 };
+const LAYER_MARGIN_SCALE = 1.04;
+
+/** Returns the degrees of longitude that one tile spans at `zoom`. */
+export function getTileSpanDegrees(zoom) {
+  return 360 / 2 ** zoom;
+}
+
+/** Returns the `bounds` to draw overlays in and the integer `zoom` of a map `width` points wide. */
+export function computeViewport(region, width) {
+  const tileSpanDegrees = (Math.abs(region.longitudeDelta) * TILE_SIZE) / width;
+  return {
+    zoom: clamp(Math.floor(Math.log2(360 / tileSpanDegrees)), 0, MAX_ZOOM),
+    bounds: convertRegionToBounds({
+      ...region,
+      latitudeDelta: region.latitudeDelta * OVERSCAN.vertical,
+      longitudeDelta: Math.abs(region.longitudeDelta) * OVERSCAN.horizontal,
+    }),
+  };
+}
+
+/** Returns the map region that shows all of the `seoul` or `korea` layer. */
+export function getLayerRegion(layer) {
+  return convertBoundsToRegion(getLayerBounds(layer), LAYER_MARGIN_SCALE);
+}

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { MichelinListRow } from '../../components/areas/MichelinListRow.js';
+import { Button } from '../../components/base/Button.js';
+import { DirectionsSheet } from '../../components/places/DirectionsSheet.js';
+import { SPACING } from '../../constants/theme.js';
+import { useLanguage } from '../../contexts/LanguageContext.js';
+import { formatAreaLabel } from '../../domain/areas/areaLabels.js';
+import { getPinName } from '../../domain/map/pins.js';
+import { getEntryDongCode } from '../../domain/michelin/michelinEntries.js';
+import { FloatingCard } from './FloatingCard.js';
+import { VenueSummary } from './VenueSummary.js';
+
+function CardButton(props) {
+  return <Button isCompact style={styles.button} {...props} />;
+}
+
+function EntrySummary({ entry }) {
+  const navigation = useNavigation();
+  return (
+    <MichelinListRow
+      entry={entry}
+      subtitle={formatAreaLabel(getEntryDongCode(entry), useLanguage())}
+      onPress={() => navigation.navigate('MichelinEntry', { michelinId: entry.id })}
+    />
+  );
+}
+
+function LogVisitButton({ place }) {
+  const { t } = useTranslation('map');
+  const navigation = useNavigation();
+  const [mode, icon] =
+    place.status === 'wish' ? ['markVisited', 'checkmark'] : ['visitAgain', 'repeat'];
+  return (
+    <CardButton
+      icon={icon}
+      label={t(`card.${mode}`)}
+      onPress={() => navigation.navigate('PlaceForm', { placeId: place.id, mode })}
+    />
+  );
+}
+
+/** The card of a selected pin: a venue, a Michelin entry, or a venue with both verdicts. */
+export function PinCard({ pin }) {
+  const { t } = useTranslation();
+  const [showsDirections, setShowsDirections] = useState(false);
+  const { venue, entry, lat, lng } = pin;
+  const name = getPinName(pin, useLanguage());
+
+  return (
+    <Animated.View entering={FadeIn.duration(160)}>
+      <FloatingCard style={styles.card}>
+        {venue ? <VenueSummary venue={venue} entry={entry} /> : <EntrySummary entry={entry} />}
+        <View style={styles.buttons}>
+          {venue && <LogVisitButton place={venue.place} />}
+          <CardButton
+            variant="secondary"
+            icon="navigate"
+            label={t('directions.title')}
+            onPress={() => setShowsDirections(true)}
+          />
+        </View>
+      </FloatingCard>
+      {showsDirections && (
+        <DirectionsSheet
+          destination={{ name, lat, lng }}
+          onClose={() => setShowsDirections(false)}
+        />
+      )}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm, paddingTop: 10 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1, paddingHorizontal: SPACING.xs },
+});
