@@ -10,12 +10,12 @@ import { listAreaPlaces } from '../../domain/territory/areaSummary.js';
 import { useVenues } from '../../hooks/useRecords.js';
 import { useShowOnMap } from '../../hooks/useShowOnMap.js';
 import { Button } from '../base/Button.js';
+import { PagedRows } from '../layout/PagedRows.js';
 import { SectionHeader } from '../layout/SectionHeader.js';
 import { Sheet } from '../overlays/Sheet.js';
+import { MichelinListRow } from '../places/MichelinListRow.js';
 import { PlaceListRow } from '../places/PlaceListRow.js';
 import { AreaSummary } from './AreaSummary.js';
-import { MichelinListRow } from './MichelinListRow.js';
-import { PagedRows } from './PagedRows.js';
 
 const INITIAL_ROW_COUNT = 3;
 

@@ -4,14 +4,16 @@ import Svg, { Rect } from 'react-native-svg';
 import { SIZES, SPACING } from '../../constants/theme.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
 import { useFormatDate } from '../../hooks/useFormatDate.js';
+import { useLayoutWidth } from '../../hooks/useLayoutWidth.js';
 import { Text } from '../base/Text.js';
 import { Touchable } from '../base/Touchable.js';
 
 const MAX_BAR_HEIGHT = 84;
 const MIN_BAR_HEIGHT = 4;
 const BAR_WIDTH = 22;
+const MIN_COLUMN_WIDTHS = { plain: 32, touchable: SIZES.touchTarget + SPACING.xs };
 
-function MonthColumn({ month, valueLabel, barHeight, color, showsYear, onPress }) {
+function MonthColumn({ month, valueLabel, minWidth, barHeight, color, showsYear, onPress }) {
   const { colors } = useTheme();
   const formatDate = useFormatDate();
   const Container = onPress ? Touchable : View;
@@ -22,7 +24,7 @@ function MonthColumn({ month, valueLabel, barHeight, color, showsYear, onPress }
       role={onPress ? 'button' : 'img'}
       aria-label={`${formatDate(month, 'month')}: ${valueLabel}`}
       onPress={onPress}
-      style={[styles.column, onPress && styles.touchableColumn]}
+      style={[styles.column, { minWidth }]}
     >
       <Text variant="small" color="muted" isTabular>
         {valueLabel}
@@ -50,6 +52,10 @@ function MonthColumn({ month, valueLabel, barHeight, color, showsYear, onPress }
  */
 export function MonthlyBarChart({ points, highlightedMonth, formatValue = String, onSelectMonth }) {
   const scrollRef = useRef(null);
+  const [width, handleLayout] = useLayoutWidth();
+  const minWidth = MIN_COLUMN_WIDTHS[onSelectMonth ? 'touchable' : 'plain'];
+  // A whole number of columns fills the width, so that no bar starts out clipped.
+  const columnWidth = width > minWidth ? width / Math.floor(width / minWidth) : minWidth;
   const maxValue = Math.max(1, ...points.map(({ value }) => value));
 
   function getBarColor({ month, value }) {
@@ -64,6 +70,7 @@ export function MonthlyBarChart({ points, highlightedMonth, formatValue = String
       ref={scrollRef}
       horizontal
       tabIndex={0}
+      onLayout={handleLayout}
       showsHorizontalScrollIndicator={false}
       onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
       contentContainerStyle={styles.columns}
@@ -73,6 +80,7 @@ export function MonthlyBarChart({ points, highlightedMonth, formatValue = String
           key={point.month}
           month={point.month}
           valueLabel={formatValue(point.value)}
+          minWidth={columnWidth}
           barHeight={Math.max(MIN_BAR_HEIGHT, (point.value / maxValue) * MAX_BAR_HEIGHT)}
           color={getBarColor(point)}
           showsYear={index === 0 || point.month.endsWith('-01')}
@@ -85,6 +93,5 @@ export function MonthlyBarChart({ points, highlightedMonth, formatValue = String
 
 const styles = StyleSheet.create({
   columns: { flexGrow: 1, justifyContent: 'space-between' },
-  column: { minWidth: 32, alignItems: 'center', justifyContent: 'flex-end', gap: SPACING.xs },
-  touchableColumn: { minWidth: SIZES.touchTarget + SPACING.xs },
+  column: { alignItems: 'center', justifyContent: 'flex-end', gap: SPACING.xs },
 });

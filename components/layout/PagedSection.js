@@ -1,5 +1,5 @@
-import { PagedRows } from '../areas/PagedRows.js';
 import { Card } from '../base/Card.js';
+import { PagedRows } from './PagedRows.js';
 import { SectionHeader } from './SectionHeader.js';
 
 const INITIAL_ROW_COUNT = 3;

@@ -5,9 +5,9 @@ import { computeBounds, computeDistanceMeters, getBoundsCenter } from '../../uti
 import { createRegionAround } from '../../utils/mapRegion.js';
 import { getTileSpanDegrees, MAX_ZOOM, TILE_SIZE } from './viewport.js';
 
-const CLUSTER_RADIUS_POINTS = 48;
+const CLUSTER_RADIUS_POINTS = 60;
 // Pins this close stay clustered at MAX_ZOOM.
-const SAME_SPOT_METERS = 25;
+const SAME_SPOT_METERS = 28;
 const EXPANSION_MARGIN_SCALE = 2;
 
 function toFeature(pin) {

@@ -26,7 +26,7 @@ export function CounterCard({ layer, onLayerChange }) {
       >
         <View style={styles.count}>
           <ClaimCount progress={progress} color="link" adjustsFontSizeToFit style={styles.number} />
-          <Icon name="chevron-forward" size={16} color="muted" />
+          <Icon name="chevron-forward" size={16} color="muted" style={styles.chevron} />
         </View>
         <ClaimBar label={t(`territory:layers.${layer}`)} progress={progress} />
       </FloatingCard>
@@ -52,5 +52,6 @@ const styles = StyleSheet.create({
     gap: 2,
   },
   number: { flexShrink: 1, fontSize: 28, lineHeight: 34 },
+  chevron: { marginTop: 9 },
   layerSwitch: { position: 'absolute', top: TOP_PADDING, right: SPACING.md, width: '44%' },
 });

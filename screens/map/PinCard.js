@@ -3,14 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { MichelinListRow } from '../../components/areas/MichelinListRow.js';
 import { Button } from '../../components/base/Button.js';
 import { DirectionsSheet } from '../../components/places/DirectionsSheet.js';
+import { MichelinListRow } from '../../components/places/MichelinListRow.js';
 import { SPACING } from '../../constants/theme.js';
 import { useLanguage } from '../../contexts/LanguageContext.js';
 import { formatAreaLabel } from '../../domain/areas/areaLabels.js';
 import { getPinName } from '../../domain/map/pins.js';
 import { getEntryDongCode } from '../../domain/michelin/michelinEntries.js';
+import { useAddEntryWish } from '../../hooks/useMichelin.js';
 import { FloatingCard } from './FloatingCard.js';
 import { VenueSummary } from './VenueSummary.js';
 
@@ -43,6 +44,14 @@ function LogVisitButton({ place }) {
   );
 }
 
+function AddWishButton({ entry }) {
+  const { t } = useTranslation('michelin');
+  const addEntryWish = useAddEntryWish();
+  return (
+    <CardButton icon="bookmark-outline" label={t('wish.add')} onPress={() => addEntryWish(entry)} />
+  );
+}
+
 /** The card of a selected pin: a venue, a Michelin entry, or a venue with both verdicts. */
 export function PinCard({ pin }) {
   const { t } = useTranslation();
@@ -55,7 +64,7 @@ export function PinCard({ pin }) {
       <FloatingCard style={styles.card}>
         {venue ? <VenueSummary venue={venue} entry={entry} /> : <EntrySummary entry={entry} />}
         <View style={styles.buttons}>
-          {venue && <LogVisitButton place={venue.place} />}
+          {venue ? <LogVisitButton place={venue.place} /> : <AddWishButton entry={entry} />}
           <CardButton
             variant="secondary"
             icon="navigate"

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { MichelinListRow } from '../../components/areas/MichelinListRow.js';
-import { PagedRows } from '../../components/areas/PagedRows.js';
+import { PagedRows } from '../../components/layout/PagedRows.js';
 import { Sheet } from '../../components/overlays/Sheet.js';
+import { MichelinListRow } from '../../components/places/MichelinListRow.js';
 import { PlaceListRow } from '../../components/places/PlaceListRow.js';
 
 /** Lists `pins` that no zoom can separate. Choosing one closes the sheet and calls `onSelect(pin)`. */

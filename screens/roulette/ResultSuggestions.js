@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { MichelinListRow } from '../../components/areas/MichelinListRow.js';
 import { PagedSection } from '../../components/layout/PagedSection.js';
+import { MichelinListRow } from '../../components/places/MichelinListRow.js';
 import { PlaceListRow } from '../../components/places/PlaceListRow.js';
 import { listMichelinEntriesIn } from '../../domain/michelin/michelinEntries.js';
 import { listWishesIn } from '../../domain/wishArea.js';

@@ -13,6 +13,7 @@ import { getPixelOf, getVisibleBounds, MIN_SCALES } from './camera.js';
 
 const CHARACTER_WIDTHS = { en: 5.4, ko: 9 };
 const LABEL_GAP = { x: 8, y: 20 };
+const MARKER_WIDTH = 22;
 // A label may overhang its area, up to this multiple of the area's width.
 const MAX_OVERHANG_RATIOS = { region: 3, district: 1.2, dong: 1 };
 
@@ -31,12 +32,18 @@ function measureLabel(areaCode, camera, language) {
   const [x, y] = getPixelOf(camera, area);
   const [left] = getPixelOf(camera, { lat: area.lat, lng: west });
   const [right] = getPixelOf(camera, { lat: area.lat, lng: east });
-  const text = formatAreaName(areaCode, language);
+  // "Bundang-gu, Seongnam-si" is labelled without its city.
+  const [text] = formatAreaName(areaCode, language).split(',');
   const maxWidth = (right - left) * MAX_OVERHANG_RATIOS[area.level];
   return { ...area, text, x, y, width: text.length * CHARACTER_WIDTHS[language], maxWidth };
 }
 
-function areLabelsOverlapping(first, second) {
+function isLabelLegible({ x, y, width, maxWidth }, { left, top, right, bottom }) {
+  const isInFrame = x - width / 2 > left && x + width / 2 < right && y > top && y < bottom;
+  return isInFrame && width <= maxWidth;
+}
+
+function areBoxesOverlapping(first, second) {
   return (
     Math.abs(first.x - second.x) < (first.width + second.width) / 2 + LABEL_GAP.x &&
     Math.abs(first.y - second.y) < LABEL_GAP.y
@@ -44,15 +51,20 @@ function areLabelsOverlapping(first, second) {
 }
 
 /** Names the areas that have room for it. Seoul's win an overlap, and then the wider area. */
-export function LabelLayer({ view }) {
+export function LabelLayer({ view, frame, markerLocations }) {
   const language = useLanguage();
+  const markerBoxes = markerLocations.map((location) => {
+    const [x, y] = getPixelOf(view.camera, location);
+    return { x, y, width: MARKER_WIDTH };
+  });
   const candidates = listLabelledAreaCodes(view)
     .map((areaCode) => measureLabel(areaCode, view.camera, language))
-    .filter(({ width, maxWidth }) => width <= maxWidth);
+    .filter((label) => isLabelLegible(label, frame))
+    .filter((label) => !markerBoxes.some((box) => areBoxesOverlapping(box, label)));
 
   const labels = [];
   for (const candidate of orderBy(candidates, ['isSeoul', 'maxWidth'], ['desc', 'desc'])) {
-    if (!labels.some((label) => areLabelsOverlapping(label, candidate))) {
+    if (!labels.some((label) => areBoxesOverlapping(label, candidate))) {
       labels.push(candidate);
     }
   }

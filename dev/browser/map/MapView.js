@@ -3,7 +3,7 @@ import { useImperativeHandle, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../../contexts/ThemeContext.js';
 import { toCoordinate } from '../../../utils/mapRegion.js';
-import { getLocationAt } from './camera.js';
+import { getFrame, getLocationAt } from './camera.js';
 import { LabelLayer } from './LabelLayer.js';
 import { LandLayer } from './LandLayer.js';
 import { MarkerLayerContext, UserLocationMarker } from './overlays.js';
@@ -25,6 +25,7 @@ export function MapView({
   const { isDark } = useTheme();
   const elementRef = useRef(null);
   const [markerElement, setMarkerElement] = useState(null);
+  const [markerLocations, setMarkerLocations] = useState([]);
   const { view, animateToRegion } = useCamera(elementRef, cameraProps);
   useImperativeHandle(ref, () => ({ animateToRegion }));
 
@@ -50,13 +51,22 @@ export function MapView({
             <g transform={view.camera.toString()}>
               <LandLayer view={view} />
               <MarkerLayerContext
-                value={{ camera: view.camera, element: markerElement, onMarkerPress }}
+                value={{
+                  camera: view.camera,
+                  element: markerElement,
+                  onMarkerPress,
+                  setMarkerLocations,
+                }}
               >
                 {children}
                 {showsUserLocation && <UserLocationMarker />}
               </MarkerLayerContext>
             </g>
-            <LabelLayer view={view} />
+            <LabelLayer
+              view={view}
+              frame={getFrame(view.size, cameraProps.mapPadding)}
+              markerLocations={markerLocations}
+            />
           </svg>
         )}
         <div ref={setMarkerElement} />

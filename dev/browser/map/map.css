@@ -67,7 +67,7 @@
   stroke-opacity: 0.7;
   stroke-width: 2.5px;
   paint-order: stroke;
-  font: 10px 'Pretendard-SemiBold';
+  font: 10px 'Pretendard-Regular';
   text-anchor: middle;
   dominant-baseline: central;
 }

@@ -1,10 +1,10 @@
-import { createContext, use, useMemo } from 'react';
+import { createContext, use, useEffect, useMemo } from 'react';
 import { createPortal } from 'react-dom';
 import { buildRingsPath } from '../../../domain/areas/areaPaths.js';
 import { fromCoordinate, toCoordinate } from '../../../utils/mapRegion.js';
 import { getPixelOf } from './camera.js';
 
-/** Holds `{ camera, element, onMarkerPress }`; `element` is the HTML layer above the map's SVG. */
+/** Connects a Marker to its MapView. Its `element` is the HTML layer above the map's SVG. */
 export const MarkerLayerContext = createContext(null);
 
 export function Polygon({ coordinates, holes, fillColor, strokeColor, strokeWidth, testID }) {
@@ -28,9 +28,17 @@ export function Polygon({ coordinates, holes, fillColor, strokeColor, strokeWidt
 }
 
 export function Marker({ identifier, coordinate, anchor, zIndex, accessibilityLabel, children }) {
-  const { camera, element, onMarkerPress } = use(MarkerLayerContext);
-  const [x, y] = getPixelOf(camera, fromCoordinate(coordinate));
+  const { camera, element, onMarkerPress, setMarkerLocations } = use(MarkerLayerContext);
+  const { lat, lng } = fromCoordinate(coordinate);
+  const [x, y] = getPixelOf(camera, { lat, lng });
   const transform = `translate(${x}px, ${y}px) translate(${-100 * anchor.x}%, ${-100 * anchor.y}%)`;
+
+  // Labels avoid the registered locations.
+  useEffect(() => {
+    const location = { lat, lng };
+    setMarkerLocations((locations) => [...locations, location]);
+    return () => setMarkerLocations((locations) => locations.filter((other) => other !== location));
+  }, [lat, lng, setMarkerLocations]);
 
   function handleClick(event) {
     event.stopPropagation();

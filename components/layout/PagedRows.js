@@ -5,9 +5,9 @@ import { Button } from '../base/Button.js';
 
 const PAGE_SIZE = 20;
 
-/** Rows for a Sheet, which does not recycle them: `initialCount` at first, then a page per press. */
+/** Rows that no list recycles: `initialCount` at first, then a page per press. */
 export function PagedRows({ items, initialCount = PAGE_SIZE, renderItem }) {
-  const { t } = useTranslation('territory');
+  const { t } = useTranslation();
   const [shownCount, setShownCount] = useState(initialCount);
 
   return (
@@ -17,7 +17,7 @@ export function PagedRows({ items, initialCount = PAGE_SIZE, renderItem }) {
         <Button
           variant="text"
           isCompact
-          label={t('area.showMore', { count: Math.min(PAGE_SIZE, items.length - shownCount) })}
+          label={t('actions.showMore', { count: Math.min(PAGE_SIZE, items.length - shownCount) })}
           onPress={() => setShownCount(shownCount + PAGE_SIZE)}
         />
       )}
