@@ -1,3 +1,5 @@
+import { normalizeText } from './text.js';
+
 // Only full-width forms are folded: NFKC of the whole text would also turn `3²` into `32`.
 const FULL_WIDTH_PATTERN = /[！-～￦]/g;
 // The won key of a Korean keyboard can produce a backslash.
@@ -41,7 +43,7 @@ export function formatCompactKrw(amountKrw, language) {
 /** Returns the integer of won in `text`, or null for a decimal, a negative or any other text. */
 export function parseAmountKrw(text) {
   const foldedText = text.replace(FULL_WIDTH_PATTERN, (character) => character.normalize('NFKC'));
-  const match = AMOUNT_PATTERN.exec(foldedText.trim());
+  const match = AMOUNT_PATTERN.exec(normalizeText(foldedText));
   const amountKrw = match && Number(match[1].replace(/\D/g, ''));
   return Number.isSafeInteger(amountKrw) ? amountKrw : null;
 }

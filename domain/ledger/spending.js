@@ -16,14 +16,13 @@ export function sumExpenses(expenses) {
   return sumBy(expenses, ({ amountKrw }) => amountKrw);
 }
 
-/** Returns `{ totalKrw, formerPartnerKrw, members }`, with one `{ userId, amountKrw }` per member. */
+/** Returns `{ members, formerPartnerKrw }`, with one `{ userId, amountKrw }` per member. */
 export function summarizeSpending(expenses, memberIds) {
-  const totalKrw = sumExpenses(expenses);
   const members = memberIds.map((userId) => ({
     userId,
     amountKrw: sumExpenses(expenses.filter(({ paidBy }) => paidBy === userId)),
   }));
-  return { totalKrw, members, formerPartnerKrw: totalKrw - sumExpenses(members) };
+  return { members, formerPartnerKrw: sumExpenses(expenses) - sumExpenses(members) };
 }
 
 /** Returns `{ month, value }` for 5 to 36 consecutive months, oldest first. */

@@ -1,1 +1,3 @@
-export const screens = [];
+import { BackupScreen } from './BackupScreen.js';
+
+export const screens = [{ name: 'Backup', component: BackupScreen }];

@@ -1,1 +1,3 @@
-export const screens = [];
+import { ExpenseFormScreen } from './ExpenseFormScreen.js';
+
+export const screens = [{ name: 'ExpenseForm', component: ExpenseFormScreen }];

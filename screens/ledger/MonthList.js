@@ -1,0 +1,93 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/base/Card.js';
+import { IconButton } from '../../components/base/IconButton.js';
+import { Text } from '../../components/base/Text.js';
+import { EmptyState } from '../../components/layout/EmptyState.js';
+import { ListContent } from '../../components/layout/ListContent.js';
+import { SPACING } from '../../constants/theme.js';
+import { sumExpenses } from '../../domain/ledger/spending.js';
+import { useFormatDate } from '../../hooks/useFormatDate.js';
+import { formatKrw } from '../../utils/currency.js';
+import { InvitePartnerCard } from '../pairing/InvitePartnerCard.js';
+import { DaySection } from './DaySection.js';
+import { PayerTotals } from './PayerTotals.js';
+
+const getDayKey = ({ date }) => date;
+const renderDay = ({ item }) => <DaySection day={item} />;
+
+function MonthSummary({ ledgerMonth, onSelectMonth }) {
+  const { t } = useTranslation('ledger');
+  const formatDate = useFormatDate();
+  const { month, previousMonth, nextMonth, expenses } = ledgerMonth;
+
+  return (
+    <Card>
+      <View style={styles.switcher}>
+        <IconButton
+          icon="chevron-back"
+          label={t('month.previous')}
+          isRepeatable
+          disabled={!previousMonth}
+          onPress={() => onSelectMonth(previousMonth)}
+        />
+        <Text aria-live="polite" variant="itemTitle" isCentered isTabular style={styles.month}>
+          {formatDate(month, 'month')} · {formatKrw(sumExpenses(expenses))}
+        </Text>
+        <IconButton
+          icon="chevron-forward"
+          label={t('month.next')}
+          isRepeatable
+          disabled={!nextMonth}
+          onPress={() => onSelectMonth(nextMonth)}
+        />
+      </View>
+      <PayerTotals expenses={expenses} />
+    </Card>
+  );
+}
+
+/** The totals and entries of `ledgerMonth`, a result of useLedgerMonth. */
+export function MonthList({ ledgerMonth, onSelectMonth }) {
+  const { t } = useTranslation('ledger');
+  const formatDate = useFormatDate();
+  const listRef = useRef(null);
+  const { month, days } = ledgerMonth;
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [month]);
+
+  return (
+    <ListContent
+      ref={listRef}
+      data={days}
+      keyExtractor={getDayKey}
+      renderItem={renderDay}
+      ListHeaderComponent={<MonthSummary ledgerMonth={ledgerMonth} onSelectMonth={onSelectMonth} />}
+      ListEmptyComponent={
+        <EmptyState
+          icon="calendar-clear"
+          title={t('month.emptyTitle', { month: formatDate(month, 'month') })}
+          message={t('month.emptyMessage')}
+        />
+      }
+      ListFooterComponent={InvitePartnerCard}
+      ListFooterComponentStyle={styles.footer}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The margins align the arrows, not their touch targets, with the card's content.
+  switcher: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: -SPACING.md,
+    marginBottom: SPACING.xs,
+    marginHorizontal: -SPACING.md,
+  },
+  month: { flex: 1 },
+  footer: { paddingTop: SPACING.lg },
+});
