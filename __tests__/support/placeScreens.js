@@ -1,0 +1,24 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { advanceTime, pressControl } from './renderApp.js';
+
+/** Lists the places that `server` has received, in the order of their creation. */
+export function listServerPlaces(server) {
+  const placePaths = [...server.versions.keys()].filter((path) => path.includes('/places/'));
+  return placePaths.map(server.getDocument);
+}
+
+export async function chooseVisitDate(calendarDate) {
+  await pressControl(/^Visit date/);
+  fireEvent(screen.getByTestId('date-picker'), 'change', calendarDate);
+  await advanceTime();
+}
+
+/** Searches the open location picker and presses the first result that starts with `query`. */
+export async function selectSearchResult(query) {
+  const searchBox = screen.getByRole('searchbox');
+  fireEvent(searchBox, 'focus');
+  fireEvent.changeText(searchBox, query);
+  await advanceTime();
+  fireEvent.press(screen.getAllByRole('button', { name: new RegExp(`^${query}`) })[0]);
+  await advanceTime();
+}

@@ -1,0 +1,48 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../components/base/Chip.js';
+import { FieldError } from '../../components/forms/FieldError.js';
+import { ListRow } from '../../components/layout/ListRow.js';
+import { LocationProblemNotice } from '../../components/places/LocationProblemNotice.js';
+import { resolveArea } from '../../domain/areas/resolveArea.js';
+import { needsRealLocation } from '../../domain/places/placeForm.js';
+import { useFormatPlace } from '../../hooks/useFormatPlace.js';
+import { PlaceMapCard } from '../places/PlaceMapCard.js';
+import { ClaimHint } from './ClaimHint.js';
+import { LocationPrompt } from './LocationPrompt.js';
+
+const MAP_HEIGHT = 92;
+
+/** Shows the chosen location and its dong, or asks for one. */
+export function LocationCard({ locationField }) {
+  const { t } = useTranslation('placeForm');
+  const { formatPlaceArea } = useFormatPlace();
+  const [status, category] = useWatch({ name: ['status', 'category'] });
+  const { location, error, problem, locate, openPicker } = locationField;
+
+  if (!location || needsRealLocation({ status, location })) {
+    return <LocationPrompt locationField={locationField} />;
+  }
+  const area = resolveArea(location);
+  return (
+    <>
+      <PlaceMapCard place={{ ...location, ...area, status, category }} mapHeight={MAP_HEIGHT}>
+        <ListRow
+          title={formatPlaceArea(area)}
+          trailing={
+            <Chip
+              label={t(location.isApproximate ? 'location.checkPin' : 'location.change')}
+              aria-label={t(location.isApproximate ? 'location.checkPin' : 'location.changeLabel')}
+              onPress={() => openPicker({ startsWithSearch: false })}
+            />
+          }
+        >
+          {error ? <FieldError error={error} /> : <ClaimHint area={area} status={status} />}
+        </ListRow>
+      </PlaceMapCard>
+      {location.isApproximate && (
+        <LocationProblemNotice problem={problem ?? 'approximate'} onRetry={locate} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { EmptyState } from '../../components/layout/EmptyState.js';
+import { ListContent } from '../../components/layout/ListContent.js';
+import { SectionHeader } from '../../components/layout/SectionHeader.js';
+import { SPACING } from '../../constants/theme.js';
+import { useFormatDate } from '../../hooks/useFormatDate.js';
+import { PlaceCard } from './PlaceCard.js';
+
+function PlaceSection({ section: { sortOrder, sectionKey, placeCount } }) {
+  const { t } = useTranslation('places');
+  const formatDate = useFormatDate();
+  const formatGrade = (grade) => (grade ? t('common:grade', { grade }) : t('noGrade'));
+
+  return (
+    <SectionHeader
+      title={sortOrder === 'date' ? formatDate(sectionKey, 'month') : formatGrade(sectionKey)}
+      detail={t('placeCount', { count: placeCount })}
+      style={styles.section}
+    />
+  );
+}
+
+function NoMatchState({ hasFilters, onClearFilters }) {
+  const { t } = useTranslation('places');
+  const action = { variant: 'secondary', label: t('noMatch.clear'), onPress: onClearFilters };
+  return (
+    <EmptyState
+      icon="search"
+      title={t('noMatch.title')}
+      message={t(hasFilters ? 'noMatch.filtersMessage' : 'noMatch.queryMessage')}
+      action={hasFilters ? action : undefined}
+    />
+  );
+}
+
+/** Shows the `items` of insertSections. A change of `view`, which produced them, scrolls to the top. */
+export function PlaceList({ items, view, onClearFilters }) {
+  const listRef = useRef(null);
+  const { status, sortOrder, category, grade, query } = view;
+
+  useEffect(() => {
+    listRef.current.scrollToTop({ animated: false });
+  }, [status, sortOrder, category, grade, query]);
+
+  return (
+    <ListContent
+      ref={listRef}
+      data={items}
+      keyExtractor={(item) => item.id}
+      getItemType={(item) => (item.isSection ? 'section' : 'place')}
+      renderItem={({ item }) =>
+        item.isSection ? (
+          <PlaceSection section={item} />
+        ) : (
+          <PlaceCard place={item} isUnderMonth={sortOrder === 'date'} />
+        )
+      }
+      ListEmptyComponent={
+        <NoMatchState hasFilters={Boolean(category || grade)} onClearFilters={onClearFilters} />
+      }
+      contentContainerStyle={{ paddingTop: items[0]?.isSection ? SPACING.xs : SPACING.sm }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { minHeight: 36, marginTop: 0, marginBottom: SPACING.xs },
+});

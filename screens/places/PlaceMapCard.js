@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+import { DongPreview } from '../../components/areas/DongPreview.js';
+import { Card } from '../../components/base/Card.js';
+import { Icon } from '../../components/base/Icon.js';
+import { PlacePin } from '../../components/places/PlacePin.js';
+import { RADII, SPACING } from '../../constants/theme.js';
+import { createThemedStyles } from '../../contexts/ThemeContext.js';
+
+/** A card with a map of the place's dong, or a globe for a place abroad, above its `children`. */
+export function PlaceMapCard({ place, mapHeight, contentStyle, children }) {
+  const styles = useStyles();
+  const pin = <PlacePin category={place.category} isWish={place.status === 'wish'} size={34} />;
+
+  return (
+    <Card style={styles.card}>
+      {place.dongCode ? (
+        <DongPreview location={place} height={mapHeight} style={styles.map}>
+          {!place.isWishArea && pin}
+        </DongPreview>
+      ) : (
+        <View style={[styles.map, styles.abroad, { height: mapHeight }]}>
+          <Icon name="earth" size={mapHeight * 0.8} color="borderStrong" style={styles.globe} />
+          {pin}
+        </View>
+      )}
+      <View style={[styles.content, contentStyle]}>{children}</View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { padding: 0 },
+  map: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
+  abroad: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.tint },
+  globe: { position: 'absolute' },
+  content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+}));
