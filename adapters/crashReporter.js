@@ -13,6 +13,8 @@ export function createCrashReporter({ dsn, connectivity }) {
     sendDefaultPii: false,
     // Console and request breadcrumbs can contain coordinates and names.
     maxBreadcrumbs: 0,
+    // The native SDK would otherwise report every launch, not only errors.
+    enableAutoSessionTracking: false,
     // The native transport would otherwise keep offline events on disk.
     beforeSend: (event) => (isOnline ? event : null),
   });

@@ -7,7 +7,7 @@ const REMINDER_HOUR = 9;
 const MILESTONE_DAYS_BEFORE = [0, 7];
 const SCHEDULED_MILESTONE_COUNT = 4;
 /** Android keeps 50 scheduled notifications per app, and iOS 64. */
-export const MAX_SCHEDULED_REMINDERS = 40;
+const MAX_SCHEDULED_REMINDERS = 40;
 
 /** Returns the enabled reminders of `occasion`, latest first. */
 function listReminders(occasion, { remindsMilestones, remindsAnniversaries }) {

@@ -1,6 +1,7 @@
 import { useImperativeHandle } from 'react';
 import { View } from 'react-native';
 import { createFakeConnectivity } from './createFakeConnectivity.js';
+import { createFakeNotifications } from './createFakeNotifications.js';
 import { createMemoryStorage } from './createMemoryStorage.js';
 import { LOCATIONS } from './recordFactories.js';
 import { USER } from './seedFakeCouple.js';
@@ -18,25 +19,6 @@ function createMaps() {
   }
 
   return { MapView, Marker: View, Polygon: View, isAvailable: true, animateToRegion };
-}
-
-/** `scheduled` maps ids to what a phone would hold, and `pressNotification` simulates a tap. */
-function createNotifications() {
-  const scheduled = new Map();
-  const subscribeToPresses = jest.fn(() => jest.fn());
-  return {
-    scheduled,
-    pressNotification: () => subscribeToPresses.mock.lastCall[0](),
-    getPermissionStatus: mockAsyncFunction('undetermined'),
-    requestPermission: mockAsyncFunction('granted'),
-    listScheduledIds: jest.fn(async () => [...scheduled.keys()]),
-    cancelNotification: jest.fn(async (id) => scheduled.delete(id)),
-    scheduleNotification: jest.fn(async (notification) =>
-      scheduled.set(notification.id, notification),
-    ),
-    subscribeToPresses,
-    openSettings: mockAsyncFunction(),
-  };
 }
 
 /** A test picks a date with `fireEvent(screen.getByTestId('date-picker'), 'change', date)`. */
@@ -66,7 +48,7 @@ export function createTestAdapters() {
       getLastKnownPosition: mockAsyncFunction(null),
       openSettings: mockAsyncFunction(),
     },
-    notifications: createNotifications(),
+    notifications: createFakeNotifications(),
     sharing: {
       openUrl: mockAsyncFunction(),
       copyText: mockAsyncFunction(),

@@ -12,7 +12,7 @@ import { createThemedStyles } from '../../contexts/ThemeContext.js';
 import { useIsDownloading } from '../../hooks/useSyncState.js';
 import { OccasionRow } from './OccasionRow.js';
 
-const MAX_ROW_COUNT = 4;
+const MAX_ROW_COUNT = 3;
 
 /** The nearest of the upcoming `occasions`, and the way to all the others. */
 export function ComingUpSection({ occasions }) {

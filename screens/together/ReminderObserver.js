@@ -34,6 +34,7 @@ function useScheduledReminders() {
 /** Shows one toast when reminders become due. It waits for any other toast, which may hold Undo. */
 function useReminderToast(onView) {
   const { t, i18n } = useTranslation('reminders');
+  const navigation = useNavigation();
   const today = useToday();
   const showToast = useShowToast();
   const hasToast = useOverlayState((state) => state.toast !== null);
@@ -41,13 +42,17 @@ function useReminderToast(onView) {
   const shouldAnnounce = reminders.length > 0 && !hasToast;
 
   const announceReminders = useEffectEvent(() => {
+    markAnnounced(reminders);
+    // Together already shows the reminder as a card.
+    if (navigation.getCurrentRoute()?.name === 'Together') {
+      return;
+    }
     const [{ occasion }] = reminders;
     showToast({
       icon: 'notifications',
       message: formatOccasionAnnouncement(occasion, countDaysBetween(today, occasion.date), i18n),
       action: { label: t('view'), onPress: onView },
     });
-    markAnnounced(reminders);
   });
 
   useEffect(() => {

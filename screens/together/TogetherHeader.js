@@ -24,31 +24,25 @@ export function TogetherHeader() {
 
   return (
     <Header title={t('common:tabs.Together')} actions={[settingsAction]}>
-      <View style={isStacked ? styles.stacked : styles.inline}>
-        <CoupleAvatars size={isStacked ? 52 : 44} ringColor="onPrimary" />
-        <View style={!isStacked && styles.inlineTexts}>
+      <View style={styles.hero}>
+        <View style={isStacked ? styles.stacked : styles.inline}>
+          <CoupleAvatars size={isStacked ? 52 : 40} ringColor="onPrimary" />
           <Text
             variant={isStacked ? 'hero' : 'display'}
             color="onPrimary"
-            isCentered={isStacked}
             maxFontSizeMultiplier={1.1}
           >
             {dayCount > 0 ? t('dayCount', { dayCount }) : shortLabel}
           </Text>
-          <CoupleCaption isCentered={isStacked} />
         </View>
+        <CoupleCaption isCentered={isStacked} />
       </View>
     </Header>
   );
 }
 
 const styles = StyleSheet.create({
-  stacked: { alignItems: 'center', gap: SPACING.xs, marginTop: -SPACING.md },
-  inline: {
-    flexDirection: 'row-reverse',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    marginTop: -SPACING.sm,
-  },
-  inlineTexts: { flex: 1 },
+  hero: { marginTop: -SPACING.sm },
+  stacked: { alignItems: 'center', gap: SPACING.xs },
+  inline: { flexDirection: 'row-reverse', alignItems: 'center', justifyContent: 'space-between' },
 });

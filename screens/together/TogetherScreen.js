@@ -3,6 +3,7 @@ import { Screen } from '../../components/layout/Screen.js';
 import { ScrollContent } from '../../components/layout/ScrollContent.js';
 import { listUpcomingOccasions } from '../../domain/milestones.js';
 import { MissionSummary } from '../missions/MissionSummary.js';
+import { InvitePartnerCard } from '../pairing/InvitePartnerCard.js';
 import { CelebrationCard } from './CelebrationCard.js';
 import { ComingUpSection } from './ComingUpSection.js';
 import { DueReminders } from './DueReminders.js';
@@ -21,6 +22,7 @@ export function TogetherScreen() {
           <CelebrationCard key={occasion.id} occasion={occasion} />
         ))}
         <DueReminders />
+        <InvitePartnerCard />
         <ComingUpSection occasions={occasions} />
         <MissionSummary />
       </ScrollContent>
