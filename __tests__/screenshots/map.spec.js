@@ -1,5 +1,5 @@
 import { createSeededCouple } from '../e2e/support/fixtures.js';
-import { pressMap } from '../e2e/support/mapActions.js';
+import { longPressMap, pressMap } from '../e2e/support/mapActions.js';
 import { createSampleCouple, test } from './fixtures.js';
 
 const CAMERA_DELAY_MS = 700;
@@ -60,6 +60,14 @@ test('map', async ({ openPhone, captureScreen, t }) => {
 
   await getButton(page, /Hongdae|홍대/).click();
   await captureScreen(page, 'map-area-sheet');
+  await getButton(page, t('actions.close')).click();
+
+  await showLayer(page, t, 'korea');
+  await longPressMap(page, { lat: 35.15, lng: 126.9 });
+  await page.getByRole('textbox', { name: t('placeForm:fields.name') }).fill('Night market');
+  await page.getByRole('button', { name: t('placeForm:save.add'), exact: true }).click();
+  await getButton(page, t('territory:showOnMap')).waitFor();
+  await captureScreen(page, 'map-claim');
 });
 
 test('first run', async ({ openPhone, captureScreen, t }) => {

@@ -31,14 +31,14 @@ function EntrySummary({ entry }) {
 }
 
 function LogVisitButton({ place }) {
-  const { t } = useTranslation('map');
+  const { t } = useTranslation('places');
   const navigation = useNavigation();
   const [mode, icon] =
     place.status === 'wish' ? ['markVisited', 'checkmark'] : ['visitAgain', 'repeat'];
   return (
     <CardButton
       icon={icon}
-      label={t(`card.${mode}`)}
+      label={t(`detail.${mode}`)}
       onPress={() => navigation.navigate('PlaceForm', { placeId: place.id, mode })}
     />
   );

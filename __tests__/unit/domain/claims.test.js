@@ -2,6 +2,7 @@ import { resolveArea } from '../../../domain/areas/resolveArea.js';
 import {
   computeClaims,
   computeProgress,
+  findNewClaim,
   getShadeStep,
   listLayerAreaCodes,
 } from '../../../domain/claims.js';
@@ -52,4 +53,29 @@ test.each([
   [5, 3],
 ])('a visitCount of %i has shade step %i', (visitCount, expectedStep) => {
   expect(getShadeStep({ visitCount })).toBe(expectedStep);
+});
+
+describe('findNewClaim', () => {
+  const previousClaims = computeClaims([createPlace()]);
+
+  test.each([
+    ['a claimed region', LOCATIONS.mangwon, false],
+    ['a new region', LOCATIONS.haeundae, true],
+  ])('finds a new dong in %s', (_description, location, isNewRegion) => {
+    const { dongCode, regionCode } = location;
+
+    expect(findNewClaim(createPlace(location), previousClaims)).toEqual({
+      dongCode,
+      regionCode,
+      isNewRegion,
+    });
+  });
+
+  test.each([
+    ['a visit to a claimed dong', createPlace()],
+    ['a wish', createWish(LOCATIONS.mangwon)],
+    ['a visit abroad', createPlace(LOCATIONS.tokyo)],
+  ])('returns null for %s', (_description, place) => {
+    expect(findNewClaim(place, previousClaims)).toBeNull();
+  });
 });
