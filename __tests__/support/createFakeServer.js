@@ -1,12 +1,18 @@
 // An in-memory replacement for Firebase behind the interface of api/createBackend.js. Of the
-// security rules it applies only the order of updatedAt; the emulator tests cover the others.
-import { parseDocumentPath } from '../../domain/documentPaths.js';
+// security rules it applies only those that compare two versions; emulator tests cover the others.
+import { splitDocumentPath } from '../../domain/documentPaths.js';
 
 export function createBackendError(code) {
   return Object.assign(new Error(`request failed with code ${code}`), { code });
 }
 
-export function createFakeServer() {
+function mayReplace(previousDocument, document) {
+  const reopensMission = previousDocument.state === 'completed' && document.state !== 'completed';
+  return document.updatedAt > previousDocument.updatedAt && !reopensMission;
+}
+
+/** `writeIntervalMs` is the difference between the server stamps of consecutive writes. */
+export function createFakeServer({ writeIntervalMs = 1000 } = {}) {
   const versions = new Map();
   const listeners = new Set();
   let clockMs = 0;
@@ -15,7 +21,7 @@ export function createFakeServer() {
 
   /** Writes without any check, as Cloud Functions or the partner's phone would have. */
   function setDocument(path, document) {
-    clockMs += 1000;
+    clockMs += writeIntervalMs;
     versions.set(path, { document, syncedAtMs: clockMs });
     listeners.forEach((listener) => listener());
   }
@@ -29,7 +35,7 @@ export function createFakeServer() {
   }
 
   async function createDocument(path, fields) {
-    if (getDocument(path)?.updatedAt >= fields.updatedAt) {
+    if (versions.has(path) && !mayReplace(getDocument(path), fields)) {
       throw createBackendError('permission-denied');
     }
     setDocument(path, fields);
@@ -56,7 +62,7 @@ export function createFakeServer() {
     let deliveredAtMs = null;
     return addListener(() => {
       const changes = [...versions]
-        .filter(([path]) => parseDocumentPath(path).collectionPath === collectionPath)
+        .filter(([path]) => splitDocumentPath(path).collectionPath === collectionPath)
         .map(([, version]) => version)
         .filter(({ syncedAtMs }) => syncedAtMs > (deliveredAtMs ?? syncedAfterMs));
       if (deliveredAtMs === null || changes.length > 0) {

@@ -44,6 +44,7 @@ export function NicknameSheet({ nickname, onClose }) {
         control={control}
         name="nickname"
         label={t('nickname.label')}
+        autoFocus
         autoCorrect={false}
         returnKeyType="done"
         onSubmitEditing={submitForm}

@@ -29,7 +29,7 @@ export function ProfileSettings() {
         leading={<Avatar userId={userId} size={52} />}
         title={profile.nickname}
         subtitle={t('nickname.change')}
-        trailing={<IconTile icon="pencil" size={36} />}
+        trailing={<IconTile icon="create" size={36} />}
         onPress={() => setIsEditingNickname(true)}
       />
       <View style={styles.startDate}>

@@ -24,7 +24,7 @@ export function RecordSettings() {
           onPress={() => navigation.navigate('SyncStatus')}
         />
         <SettingRow
-          icon="trash-bin"
+          icon="trash"
           title={t('sync:recentlyDeleted.title')}
           subtitle={t('sync:recentlyDeleted.subtitle', { dayCount: DELETED_RETENTION_DAYS })}
           onPress={() => navigation.navigate('RecentlyDeleted')}

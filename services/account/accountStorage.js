@@ -15,6 +15,10 @@ function isCursor(value) {
   return Number.isFinite(value?.syncedAtMs) && Number.isFinite(value.checkedAtMs);
 }
 
+function filterByPrefix(keys, prefix) {
+  return keys.filter((key) => key.startsWith(prefix));
+}
+
 function getCollectionPath(path) {
   return splitDocumentPath(path).collectionPath;
 }
@@ -25,19 +29,11 @@ export function createAccountStorage(storage, userId) {
   const entryPrefix = `${accountPrefix}entry:`;
   const cursorPrefix = `${accountPrefix}cursor:`;
 
-  async function listKeys() {
-    const keys = await storage.getAllKeys();
-    return {
-      entryKeys: keys.filter((key) => key.startsWith(entryPrefix)),
-      cursorKeys: keys.filter((key) => key.startsWith(cursorPrefix)),
-    };
-  }
-
   /** Returns a Map of path to value, and the paths whose value is not JSON or fails `isValid`. */
   async function readValues(keys, prefix, isValid) {
     const values = new Map();
     const unreadablePaths = [];
-    for (const batchKeys of chunk(keys, READ_BATCH_SIZE)) {
+    for (const batchKeys of chunk(filterByPrefix(keys, prefix), READ_BATCH_SIZE)) {
       const pairs = await storage.multiGet(batchKeys);
       pairs.forEach(([key, json]) => {
         const path = key.slice(prefix.length);
@@ -78,9 +74,9 @@ export function createAccountStorage(storage, userId) {
 
   /** Omits unreadable entries and their collections' cursors, so that they download again. */
   async function readAll() {
-    const { entryKeys, cursorKeys } = await listKeys();
-    const { values: entries, unreadablePaths } = await readValues(entryKeys, entryPrefix, isEntry);
-    const { values: cursors } = await readValues(cursorKeys, cursorPrefix, isCursor);
+    const keys = await storage.getAllKeys();
+    const { values: entries, unreadablePaths } = await readValues(keys, entryPrefix, isEntry);
+    const { values: cursors } = await readValues(keys, cursorPrefix, isCursor);
     unreadablePaths.forEach((path) => cursors.delete(getCollectionPath(path)));
     return { entries, cursors, unreadablePaths };
   }
@@ -92,10 +88,10 @@ export function createAccountStorage(storage, userId) {
   }
 
   async function eraseAllExcept(keptPaths) {
-    const { entryKeys, cursorKeys } = await listKeys();
+    const keys = await storage.getAllKeys();
     const keptKeys = new Set(keptPaths.map((path) => entryPrefix + path));
-    await removeKeys(cursorKeys);
-    await removeKeys(entryKeys.filter((key) => !keptKeys.has(key)));
+    await removeKeys(filterByPrefix(keys, cursorPrefix));
+    await removeKeys(filterByPrefix(keys, accountPrefix).filter((key) => !keptKeys.has(key)));
   }
 
   return {

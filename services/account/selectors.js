@@ -67,11 +67,6 @@ export function selectRecordPath(state, collection, id) {
   return buildRecordPath(selectCoupleId(state), collection, id);
 }
 
-/** Returns `synced`, `pending` or `failed`. */
-export function selectSyncStatus(state, collection, id) {
-  return state.outbox.get(selectRecordPath(state, collection, id))?.status ?? 'synced';
-}
-
 export function selectFailedCount(state) {
   return countFailedEntries(state.outbox);
 }
