@@ -1,10 +1,11 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../components/base/Icon.js';
 import { Text } from '../components/base/Text.js';
 import { Touchable } from '../components/base/Touchable.js';
 import { RADII, SIZES, SPACING } from '../constants/theme.js';
-import { createThemedStyles } from '../contexts/ThemeContext.js';
+import { createThemedStyles, useTheme } from '../contexts/ThemeContext.js';
 import { useTabBarOffset } from '../hooks/useBottomInset.js';
 
 const TAB_ICONS = { Map: 'map', Places: 'bookmarks', Ledger: 'wallet', Together: 'heart' };
@@ -36,6 +37,18 @@ function TabButton({ name, isSelected, onPress }) {
   );
 }
 
+/** Fades the page out behind the bar, so that no fragment of a row shows below it. */
+function PageFade({ barOffset }) {
+  const styles = useStyles();
+  const { background } = useTheme().colors;
+  return (
+    <LinearGradient
+      colors={[`${background}00`, background, background]}
+      style={[styles.pageFade, { bottom: -barOffset }]}
+    />
+  );
+}
+
 export function TabBar({ state, navigation }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -51,6 +64,7 @@ export function TabBar({ state, navigation }) {
 
   return (
     <View style={[styles.container, { bottom }]}>
+      {state.routes[state.index].name !== 'Map' && <PageFade barOffset={bottom} />}
       <View role="tablist" style={styles.bar}>
         {tabButtons.slice(0, 2)}
         <View style={styles.gap} />
@@ -77,6 +91,13 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     right: SPACING.page,
     paddingTop: SPACING.lg,
     pointerEvents: 'box-none',
+  },
+  pageFade: {
+    position: 'absolute',
+    top: 0,
+    left: -SPACING.page,
+    right: -SPACING.page,
+    pointerEvents: 'none',
   },
   bar: {
     height: SIZES.tabBar,

@@ -200,6 +200,16 @@ describe('editing', () => {
     ]);
   });
 
+  test('saving an unchanged form writes nothing', async () => {
+    const place = createPlace();
+    const { server } = await openDetail([place]);
+
+    await pressControl('Edit');
+    await pressControl('Save changes');
+
+    expect(listServerPlaces(server)).toEqual([place]);
+  });
+
   test.each([
     ['keeps the note that the partner wrote', { note: 'Theirs' }, { note: 'Theirs' }],
     ['restores the place that the partner deleted', { deleted: true }, { deleted: false }],

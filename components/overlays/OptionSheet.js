@@ -7,6 +7,7 @@ import { Sheet } from './Sheet.js';
 /**
  * A sheet of `options`, each `{ value, label, description, icon, color }`. It is a radio group when
  * `selectedValue` is given, and a menu otherwise. Choosing closes it and calls `onSelect(value)`.
+ * An option without an icon may have a `leading` element instead.
  */
 export function OptionSheet({ title, subtitle, options, selectedValue, onSelect, onClose }) {
   const isRadioGroup = selectedValue !== undefined;
@@ -19,12 +20,12 @@ export function OptionSheet({ title, subtitle, options, selectedValue, onSelect,
   return (
     <Sheet title={title} subtitle={subtitle} onClose={onClose}>
       <View role={isRadioGroup ? 'radiogroup' : undefined}>
-        {options.map(({ value, label, description, icon, color }) => (
+        {options.map(({ value, label, description, icon, color, leading }) => (
           <ListRow
             key={value}
             role={isRadioGroup ? 'radio' : 'button'}
             aria-checked={isRadioGroup ? value === selectedValue : undefined}
-            leading={icon && <IconTile icon={icon} color={color} size={40} />}
+            leading={icon ? <IconTile icon={icon} color={color} size={40} /> : leading}
             title={label}
             subtitle={description}
             trailing={

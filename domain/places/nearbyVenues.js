@@ -1,6 +1,6 @@
 // `venues` is the Map that domain/venues.js returns, and `location` is `{ lat, lng }`.
 import { computeDistanceMeters } from '../../utils/geometry.js';
-import { getLocalizedName } from '../areas/areaLabels.js';
+import { copyEntryFields } from '../michelin/entryWishes.js';
 import { findMichelinEntry, MICHELIN_ENTRIES } from '../michelin/michelinEntries.js';
 import { toSearchKey } from '../search/searchKey.js';
 import { pickVenueValues } from './placeForm.js';
@@ -31,7 +31,7 @@ export function findNearbyCandidates(venues, location) {
 /** Returns the nearest venue with this `name` or `michelinId`, or null. Ignores case and spacing. */
 export function findSameVenue({ nearbyVenues }, { name, michelinId }) {
   const nameKey = toSearchKey(name);
-  // A name of only symbols has an empty key, which must not match another such name.
+  // An empty name and every name of only punctuation share the empty key.
   const hasSameName = ({ place }) =>
     nameKey === '' ? place.name === name.trim() : toSearchKey(place.name) === nameKey;
   const hasSameEntry = (venue) => michelinId !== null && venue.michelinId === michelinId;
@@ -40,12 +40,8 @@ export function findSameVenue({ nearbyVenues }, { name, michelinId }) {
 
 /** Returns the venue values of placeForm.js for a Michelin `entry`. */
 export function buildEntryValues(entry, language) {
-  return {
-    name: getLocalizedName(entry, language),
-    category: 'restaurant',
-    michelinId: entry.id,
-    location: { lat: entry.lat, lng: entry.lng },
-  };
+  const { lat, lng, ...fields } = copyEntryFields(entry, language);
+  return { ...fields, location: { lat, lng } };
 }
 
 /** Lists the venue values of the nearby candidates whose name contains `partialName`. */

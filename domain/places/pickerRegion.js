@@ -1,6 +1,7 @@
 // The pin picker's pin is the centre of its map region.
+import { maxBy } from 'es-toolkit/array';
 import { createRegionAround } from '../../utils/mapRegion.js';
-import { getMainlandBounds } from '../areas/areaCatalog.js';
+import { getArea, getMainlandBounds } from '../areas/areaCatalog.js';
 import { resolveArea } from '../areas/resolveArea.js';
 import { getLayerRegion } from '../map/viewport.js';
 
@@ -15,15 +16,21 @@ function createAreaRegion(location, areaCode) {
   return createRegionAround(location, Math.max(spanDegrees, PIN_SPAN_DEGREES));
 }
 
-/** Returns the region for a `location` of placeForm.js: its dong if it is inexact, Seoul if null. */
+/** Returns the region for a `location` of placeForm.js: its street, or its dong if inexact. */
 export function getLocationRegion(location) {
-  if (!location) {
-    return getLayerRegion('seoul');
-  }
   const { dongCode } = resolveArea(location);
   return dongCode && (location.isApproximate || location.isWishArea)
     ? createAreaRegion(location, dongCode)
     : createRegionAround(location, PIN_SPAN_DEGREES);
+}
+
+/** Returns the region for a form without a location: the district logged last, or else Seoul. */
+export function getDefaultRegion(places) {
+  const placesInKorea = places.filter(({ dongCode }) => dongCode !== null);
+  const latestPlace = maxBy(placesInKorea, ({ createdAt }) => createdAt);
+  return latestPlace
+    ? createAreaRegion(latestPlace, getArea(latestPlace.dongCode).districtCode)
+    : getLayerRegion('seoul');
 }
 
 /** Returns the region for a `dong`, `district` or `alias` result of searchLocations. */

@@ -11,7 +11,7 @@ import { PlaceMapCard } from '../places/PlaceMapCard.js';
 import { ClaimHint } from './ClaimHint.js';
 import { LocationPrompt } from './LocationPrompt.js';
 
-const MAP_HEIGHT = 92;
+const MAP_HEIGHT = 88;
 
 /** Shows the chosen location and its dong, or asks for one. */
 export function LocationCard({ locationField }) {
@@ -26,17 +26,18 @@ export function LocationCard({ locationField }) {
   const area = resolveArea(location);
   return (
     <>
-      <PlaceMapCard place={{ ...location, ...area, status, category }} mapHeight={MAP_HEIGHT}>
-        <ListRow
-          title={formatPlaceArea(area)}
-          trailing={
-            <Chip
-              label={t(location.isApproximate ? 'location.checkPin' : 'location.change')}
-              aria-label={t(location.isApproximate ? 'location.checkPin' : 'location.changeLabel')}
-              onPress={() => openPicker({ startsWithSearch: false })}
-            />
-          }
-        >
+      <PlaceMapCard
+        place={{ ...location, ...area, status, category }}
+        mapHeight={MAP_HEIGHT}
+        mapAction={
+          <Chip
+            label={t(location.isApproximate ? 'location.checkPin' : 'location.change')}
+            aria-label={t(location.isApproximate ? 'location.checkPin' : 'location.changeLabel')}
+            onPress={() => openPicker({ startsWithSearch: false })}
+          />
+        }
+      >
+        <ListRow title={formatPlaceArea(area)}>
           {error ? <FieldError error={error} /> : <ClaimHint area={area} status={status} />}
         </ListRow>
       </PlaceMapCard>

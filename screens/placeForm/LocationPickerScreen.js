@@ -8,8 +8,13 @@ import { LocationResults } from '../../components/search/LocationResults.js';
 import { useLanguage } from '../../contexts/LanguageContext.js';
 import { getLocalizedName } from '../../domain/areas/areaLabels.js';
 import { buildEntryValues } from '../../domain/places/nearbyVenues.js';
-import { getAreaResultRegion, getLocationRegion } from '../../domain/places/pickerRegion.js';
+import {
+  getAreaResultRegion,
+  getDefaultRegion,
+  getLocationRegion,
+} from '../../domain/places/pickerRegion.js';
 import { pickVenueValues } from '../../domain/places/placeForm.js';
+import { useRecords } from '../../hooks/useRecords.js';
 import { PinPicker } from './PinPicker.js';
 
 /**
@@ -20,11 +25,15 @@ export function LocationPickerScreen({ navigation, route }) {
   const { location, category, status, startsWithSearch } = route.params;
   const { t } = useTranslation('placeForm');
   const language = useLanguage();
+  const places = useRecords('places');
   const [query, setQuery] = useState('');
   const [isSearching, setIsSearching] = useState(startsWithSearch);
-  const [region, setRegion] = useState(() => getLocationRegion(location));
+  const [region, setRegion] = useState(() =>
+    location ? getLocationRegion(location) : getDefaultRegion(places),
+  );
 
   function returnSelection(selection) {
+    Keyboard.dismiss();
     navigation.popTo('PlaceForm', { selection }, { merge: true });
   }
 

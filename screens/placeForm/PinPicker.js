@@ -53,6 +53,7 @@ export function PinPicker({ region, category, status, onRegionSettled, onConfirm
   const mapRef = useRef(null);
   // Followed during a move too, so that confirming a gliding map takes what is under the pin.
   const [pinLocation, setPinLocation] = useState(() => fromCoordinate(region));
+  const [isFixApproximate, setIsFixApproximate] = useState(false);
   const settledDongCode = resolveArea(fromCoordinate(region)).dongCode;
 
   function settleRegion(nextRegion) {
@@ -68,6 +69,7 @@ export function PinPicker({ region, category, status, onRegionSettled, onConfirm
 
   async function moveToCurrentLocation() {
     const location = await requestLocation();
+    setIsFixApproximate(Boolean(location?.isApproximate));
     if (location) {
       moveToRegion(getLocationRegion(location));
     }
@@ -87,8 +89,11 @@ export function PinPicker({ region, category, status, onRegionSettled, onConfirm
       </BaseMap>
       {isMapAvailable && <CenterPin category={category} isWish={status === 'wish'} />}
       <View style={styles.topControls}>
-        {problem ? (
-          <LocationProblemNotice problem={problem} onRetry={moveToCurrentLocation} />
+        {problem || isFixApproximate ? (
+          <LocationProblemNotice
+            problem={problem ?? 'approximate'}
+            onRetry={moveToCurrentLocation}
+          />
         ) : (
           <IconButton
             variant="floating"

@@ -63,8 +63,15 @@ export function useLocationField(form, { onNameReplaced }) {
     }
   });
 
-  useEffect(() => locateInitially(), []);
-  useEffect(() => selection && applySelection(selection), [selection]);
+  useEffect(() => {
+    locateInitially();
+  }, []);
+
+  useEffect(() => {
+    if (selection) {
+      applySelection(selection);
+    }
+  }, [selection]);
 
   return {
     location: field.value,

@@ -52,7 +52,7 @@ export function PlaceDetailScreen({ navigation, route }) {
     >
       {/* The key returns to the top when the history opens another visit. */}
       <ScrollContent key={place.id}>
-        <PlaceSummaryCard place={place} />
+        <PlaceSummaryCard place={place} venue={venue} />
         <PlaceNoteCard place={place} />
         <VisitHistory
           venue={venue}

@@ -2,7 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip, ChipRow } from '../../components/base/Chip.js';
+import { IconTile } from '../../components/base/IconTile.js';
 import { OptionSheet } from '../../components/overlays/OptionSheet.js';
+import { GradeBadge } from '../../components/places/GradeBadge.js';
 import { GRADES, PLACE_CATEGORIES } from '../../constants/records.js';
 import { CATEGORY_STYLES, SPACING } from '../../constants/theme.js';
 
@@ -27,6 +29,7 @@ function GradeFilterChip({ grade, onChange }) {
           options={[null, ...GRADES].map((value) => ({
             value,
             label: formatGrade(value),
+            leading: value ? <GradeBadge grade={value} /> : <IconTile icon="apps" size={28} />,
             description: value && t(`gradeMeanings.${value}`),
           }))}
           selectedValue={grade}

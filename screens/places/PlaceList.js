@@ -1,11 +1,11 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { EmptyState } from '../../components/layout/EmptyState.js';
 import { ListContent } from '../../components/layout/ListContent.js';
 import { SectionHeader } from '../../components/layout/SectionHeader.js';
 import { SPACING } from '../../constants/theme.js';
 import { useFormatDate } from '../../hooks/useFormatDate.js';
+import { NoMatches } from './NoMatches.js';
 import { PlaceCard } from './PlaceCard.js';
 
 function PlaceSection({ section: { sortOrder, sectionKey, placeCount } }) {
@@ -22,21 +22,9 @@ function PlaceSection({ section: { sortOrder, sectionKey, placeCount } }) {
   );
 }
 
-function NoMatchState({ hasFilters, onClearFilters }) {
-  const { t } = useTranslation('places');
-  const action = { variant: 'secondary', label: t('noMatch.clear'), onPress: onClearFilters };
-  return (
-    <EmptyState
-      icon="search"
-      title={t('noMatch.title')}
-      message={t(hasFilters ? 'noMatch.filtersMessage' : 'noMatch.queryMessage')}
-      action={hasFilters ? action : undefined}
-    />
-  );
-}
-
 /** Shows the `items` of insertSections. A change of `view`, which produced them, scrolls to the top. */
 export function PlaceList({ items, view, onClearFilters }) {
+  const { t } = useTranslation('places');
   const listRef = useRef(null);
   const { status, sortOrder, category, grade, query } = view;
 
@@ -58,7 +46,10 @@ export function PlaceList({ items, view, onClearFilters }) {
         )
       }
       ListEmptyComponent={
-        <NoMatchState hasFilters={Boolean(category || grade)} onClearFilters={onClearFilters} />
+        <NoMatches
+          queryHint={t('noMatch.queryMessage')}
+          onClearFilters={category || grade ? onClearFilters : undefined}
+        />
       }
       contentContainerStyle={{ paddingTop: items[0]?.isSection ? SPACING.xs : SPACING.sm }}
     />

@@ -7,7 +7,7 @@ import { RADII, SPACING } from '../../constants/theme.js';
 import { createThemedStyles } from '../../contexts/ThemeContext.js';
 
 /** A card with a map of the place's dong, or a globe for a place abroad, above its `children`. */
-export function PlaceMapCard({ place, mapHeight, contentStyle, children }) {
+export function PlaceMapCard({ place, mapHeight, mapAction, contentStyle, children }) {
   const styles = useStyles();
   const pin = <PlacePin category={place.category} isWish={place.status === 'wish'} size={34} />;
 
@@ -23,6 +23,7 @@ export function PlaceMapCard({ place, mapHeight, contentStyle, children }) {
           {pin}
         </View>
       )}
+      <View style={styles.mapAction}>{mapAction}</View>
       <View style={[styles.content, contentStyle]}>{children}</View>
     </Card>
   );
@@ -33,5 +34,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   map: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
   abroad: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.tint },
   globe: { position: 'absolute' },
+  mapAction: { position: 'absolute', top: SPACING.xs, right: SPACING.sm },
   content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
 }));

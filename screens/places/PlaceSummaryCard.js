@@ -32,7 +32,7 @@ function HighlightBadge({ place }) {
   return null;
 }
 
-export function PlaceSummaryCard({ place }) {
+export function PlaceSummaryCard({ place, venue }) {
   const { t } = useTranslation('places');
   const { formatPlaceArea } = useFormatPlace();
   const showOnMap = useShowOnMap();
@@ -55,8 +55,8 @@ export function PlaceSummaryCard({ place }) {
         {isVisit && <GradeBadge grade={place.grade} />}
       </View>
       <RecordSyncStatus collection="places" id={place.id} />
-      {(isVisit || place.michelinId !== null) && (
-        <Verdicts stars={isVisit ? place.stars : null} michelinId={place.michelinId} />
+      {(isVisit || venue.michelinId !== null) && (
+        <Verdicts stars={isVisit ? place.stars : null} michelinId={venue.michelinId} />
       )}
       <View style={styles.actions}>
         <Button

@@ -1,11 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../components/base/Button.js';
 import { Card } from '../../components/base/Card.js';
 import { Icon } from '../../components/base/Icon.js';
 import { Text } from '../../components/base/Text.js';
 import { ListRow } from '../../components/layout/ListRow.js';
+import { PagedRows } from '../../components/layout/PagedRows.js';
 import { SectionHeader } from '../../components/layout/SectionHeader.js';
 import { GradeBadge } from '../../components/places/GradeBadge.js';
 import { StarRating } from '../../components/places/StarRating.js';
@@ -15,7 +14,7 @@ import { listVenueRecords } from '../../domain/places/placeList.js';
 import { useFormatDate } from '../../hooks/useFormatDate.js';
 import { usePlaceHighlights } from './usePlaceHighlights.js';
 
-const COLLAPSED_ROW_COUNT = 5;
+const INITIAL_ROW_COUNT = 5;
 
 function HistoryRow({ place, isSelected, onPress }) {
   const { t } = useTranslation('places');
@@ -55,9 +54,7 @@ function HistoryRow({ place, isSelected, onPress }) {
 /** Lists the records of `venue`, unless the selected one is its only record. */
 export function VisitHistory({ venue, selectedId, onSelect }) {
   const { t } = useTranslation('places');
-  const [isExpanded, setIsExpanded] = useState(false);
   const places = listVenueRecords(venue);
-  const shownPlaces = isExpanded ? places : places.slice(0, COLLAPSED_ROW_COUNT);
 
   if (places.length === 1) {
     return null;
@@ -69,22 +66,18 @@ export function VisitHistory({ venue, selectedId, onSelect }) {
         detail={t('history.visitCount', { count: venue.visits.length })}
       />
       <Card hasRows>
-        {shownPlaces.map((place) => (
-          <HistoryRow
-            key={place.id}
-            place={place}
-            isSelected={place.id === selectedId}
-            onPress={() => onSelect(place.id)}
-          />
-        ))}
-        {shownPlaces.length < places.length && (
-          <Button
-            variant="text"
-            isCompact
-            label={t('common:actions.seeAll')}
-            onPress={() => setIsExpanded(true)}
-          />
-        )}
+        <PagedRows
+          items={places}
+          initialCount={INITIAL_ROW_COUNT}
+          renderItem={(place) => (
+            <HistoryRow
+              key={place.id}
+              place={place}
+              isSelected={place.id === selectedId}
+              onPress={() => onSelect(place.id)}
+            />
+          )}
+        />
       </Card>
     </>
   );

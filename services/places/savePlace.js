@@ -8,7 +8,7 @@ import {
   pickVenueChanges,
 } from '../../domain/places/placeChanges.js';
 import { pickVenueValues } from '../../domain/places/placeForm.js';
-import { selectRecords } from '../account/selectors.js';
+import { selectRecords, selectRecordsById } from '../account/selectors.js';
 
 async function updateOtherVenueRecords(account, place, venueChanges) {
   const otherPlaces = selectRecords(account.store.getState(), 'places').filter(
@@ -25,6 +25,11 @@ async function updateOtherVenueRecords(account, place, venueChanges) {
  */
 export async function savePlaceChanges(account, place, values) {
   const changes = computePlaceChanges(place, values);
+  const latestPlace = selectRecordsById(account.store.getState(), 'places').get(place.id);
+  // An empty write would still be the last one, and beat an edit that the partner has yet to send.
+  if (isEmptyObject(changes) && !latestPlace.deleted) {
+    return latestPlace;
+  }
   const venueChanges = pickVenueChanges(changes);
   if (!isEmptyObject(venueChanges)) {
     await updateOtherVenueRecords(account, place, venueChanges);
