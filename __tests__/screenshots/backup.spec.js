@@ -20,6 +20,8 @@ test('backup', async ({ openPhone, captureScreen, t }) => {
   await getButton('backup:preview.confirm').waitFor();
   await captureScreen(page, 'backup-preview');
   await getButton('backup:preview.confirm').click();
+  await page.getByText(t('backup:preview.done')).waitFor();
+  await page.getByText(t('backup:preview.done')).waitFor({ state: 'hidden' });
 
   await chooseBackupFile(page, BACKUP_V1_PATH, t);
   await getButton('actions.done').waitFor();

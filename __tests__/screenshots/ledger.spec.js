@@ -14,6 +14,13 @@ test('ledger of the sample couple', async ({ openPhone, captureScreen, t }) => {
   await getControl('ledger:settle.action').waitFor();
   await captureScreen(page, 'ledger');
 
+  // The current month has no visits on its first day.
+  await getControl('ledger:month.previous').click();
+  await page.getByRole('link').first().click();
+  await page.getByRole('heading', { name: t('ledger:place.title') }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'ledger-place-expenses');
+  await getControl('actions.back').click();
+
   await getControl('ledger:spending.title').click();
   await captureScreen(page, 'ledger-spending');
   await getControl('actions.close').click();
@@ -86,4 +93,19 @@ test('ledger with long text and a former partner', async ({ openPhone, captureSc
   await getControl('actions.close').click();
   await getControl('actions.undo').click();
   await captureScreen(page, 'ledger-undo-settlement');
+});
+
+test('ledger with an empty month', async ({ openPhone, captureScreen, t }) => {
+  const couple = await createSeededCouple({
+    buildRecords: ({ memberIds: [paidBy, counterpartyId] }) => ({
+      expenses: [createExpense({ paidBy, counterpartyId, date: '2025-08-01' })],
+    }),
+  });
+  const { page, getControl } = await openLedger({ openPhone, t }, couple);
+  await getControl('ledger:settle.action').waitFor();
+  await captureScreen(page, 'ledger-empty-month');
+
+  await getControl('ledger:addExpense').click();
+  await getControl('ledger:form.choosePlace').click();
+  await captureScreen(page, 'ledger-place-picker-empty');
 });

@@ -17,15 +17,14 @@ function MonthColumn({ month, valueLabel, minWidth, barHeight, color, showsYear,
   const { colors } = useTheme();
   const formatDate = useFormatDate();
   const Container = onPress ? Touchable : View;
+  const monthLabel = formatDate(month, 'month');
+  // Voice control needs a button's name to be its visible text.
+  const containerProps = onPress
+    ? { onPress, accessibilityHint: monthLabel }
+    : { role: 'img', 'aria-label': `${monthLabel}: ${valueLabel}` };
 
   return (
-    <Container
-      accessible
-      role={onPress ? 'button' : 'img'}
-      aria-label={`${formatDate(month, 'month')}: ${valueLabel}`}
-      onPress={onPress}
-      style={[styles.column, { minWidth }]}
-    >
+    <Container accessible {...containerProps} style={[styles.column, { minWidth }]}>
       <Text variant="small" color="muted" isTabular>
         {valueLabel}
       </Text>

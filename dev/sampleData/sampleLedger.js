@@ -3,6 +3,7 @@ import { buildSettlementFields } from '../../domain/ledger/settlements.js';
 import { computeBalance, findCounterpartyId } from '../../domain/ledger.js';
 import { isVisit } from '../../domain/visits.js';
 import { addCalendarDays } from '../../utils/calendarDate.js';
+import { compareStrings } from '../../utils/text.js';
 import { buildSampleMetadata } from './sampleMetadata.js';
 
 const LEDGER_HISTORY_DAYS = 240;
@@ -84,6 +85,7 @@ function buildSettlements(allExpenses, { today, memberIds }) {
 
 export function buildSampleLedger(couple, places) {
   const costs = [...listVisitCosts(places, couple.today), ...listExtraCosts(couple.today)];
+  costs.sort((first, second) => compareStrings(second.date, first.date));
   const expenses = costs.map((cost, index) => buildExpense(cost, index, couple.memberIds));
   return { expenses, settlements: buildSettlements(expenses, couple) };
 }

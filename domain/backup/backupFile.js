@@ -26,7 +26,7 @@ const backupSchema = z.object({
   couple: z.object({ startDate: calendarDateSchema }),
   // A backup lacks the collections that were added to the app after it was exported.
   records: z.strictObject(
-    Object.fromEntries(COLLECTIONS.map((name) => [name, z.array(z.unknown()).default([])])),
+    Object.fromEntries(COLLECTIONS.map((name) => [name, z.array(z.looseObject({})).default([])])),
   ),
 });
 
@@ -49,11 +49,16 @@ function parseJson(text) {
   return contents;
 }
 
+function getInvalidField(zodError) {
+  return zodError.issues[0].path.join('.');
+}
+
 function parseRecords(collection, records) {
   return records.map((record, index) => {
-    const { success, data } = RECORD_SCHEMAS[collection].safeParse(record);
-    if (!success) {
-      throw new BackupError('invalidRecord', { collection, recordNumber: index + 1 });
+    const { data, error } = RECORD_SCHEMAS[collection].safeParse(record);
+    if (error) {
+      const field = getInvalidField(error);
+      throw new BackupError('invalidRecord', { collection, recordNumber: index + 1, field });
     }
     return data;
   });
@@ -68,9 +73,9 @@ export function parseBackup(text) {
   if (contents.version > BACKUP_VERSION) {
     throw new BackupError('newerVersion');
   }
-  const { success, data: backup } = backupSchema.safeParse(contents);
-  if (!success) {
-    throw new BackupError('damaged');
+  const { data: backup, error } = backupSchema.safeParse(contents);
+  if (error) {
+    throw new BackupError('invalidField', { field: getInvalidField(error) });
   }
   return {
     exportedAt: backup.exportedAt,

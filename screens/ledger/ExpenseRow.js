@@ -39,27 +39,23 @@ export function ExpenseRow({ expense, onPress, onOpenPlace }) {
   const { nickname } = useMember(expense.paidBy);
   const place = useRecord('places', expense.placeId);
   const hasPlaceLink = Boolean(place && onOpenPlace);
-
-  const title = expense.memo || t('expense.untitled');
   const payerLabel = t('paidBy', { name: nickname });
-  const amountLabel = formatKrw(expense.amountKrw);
-  const splitLabel = t(`expense.splits.${expense.splitType}`, { name: nickname });
 
   return (
     <View>
       <View>
         <ListRow
-          aria-label={[title, amountLabel, payerLabel, splitLabel].join(', ')}
+          accessibilityHint={hasPlaceLink ? payerLabel : undefined}
           leading={<Avatar userId={expense.paidBy} size={ROW_ICON_SIZE} />}
-          title={title}
+          title={expense.memo || t('expense.untitled')}
           subtitle={hasPlaceLink ? null : payerLabel}
           trailing={
-            <View style={styles.amounts}>
+            <View style={[styles.amounts, hasPlaceLink && styles.amountsBesideLink]}>
               <Text variant="itemTitle" isTabular>
-                {amountLabel}
+                {formatKrw(expense.amountKrw)}
               </Text>
               <Text variant="caption" color="muted" numberOfLines={1} style={styles.split}>
-                {splitLabel}
+                {t(`expense.splits.${expense.splitType}`, { name: nickname })}
               </Text>
             </View>
           }
@@ -76,6 +72,7 @@ export function ExpenseRow({ expense, onPress, onOpenPlace }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   amounts: { alignItems: 'flex-end' },
+  amountsBesideLink: { alignSelf: 'flex-start', gap: 7 },
   split: { maxWidth: SPLIT_LABEL_WIDTH },
   // Screen readers cannot reach a control inside a button, so the link overlays a spacer in the row.
   linkSpacer: { height: PLACE_PILL_HEIGHT + SPACING.sm },

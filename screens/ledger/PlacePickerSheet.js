@@ -6,7 +6,8 @@ import { SearchField } from '../../components/forms/SearchField.js';
 import { EmptyState } from '../../components/layout/EmptyState.js';
 import { Sheet } from '../../components/overlays/Sheet.js';
 import { PlaceListRow } from '../../components/places/PlaceListRow.js';
-import { useTheme } from '../../contexts/ThemeContext.js';
+import { SPACING } from '../../constants/theme.js';
+import { createThemedStyles } from '../../contexts/ThemeContext.js';
 import { createPlaceSearch } from '../../domain/ledger/placeSearch.js';
 import { useRecords } from '../../hooks/useRecords.js';
 
@@ -15,17 +16,17 @@ const MAX_ROW_COUNT = 20;
 
 function PlaceSearch({ places, onSelect }) {
   const { t } = useTranslation('ledger');
-  const { colors } = useTheme();
+  const styles = useStyles();
   const [query, setQuery] = useState('');
   const searchPlaces = useMemo(() => createPlaceSearch(places), [places]);
   const matches = searchPlaces(query);
 
   return (
-    <>
+    <View style={styles.search}>
       <SearchField
         label={t('placePicker.search')}
         onChangeQuery={setQuery}
-        style={{ backgroundColor: colors.background }}
+        style={styles.searchField}
       />
       <View>
         {matches.slice(0, MAX_ROW_COUNT).map((place) => (
@@ -44,7 +45,7 @@ function PlaceSearch({ places, onSelect }) {
           message={t('placePicker.noMatchMessage')}
         />
       )}
-    </>
+    </View>
   );
 }
 
@@ -72,3 +73,9 @@ export function PlacePickerSheet({ onSelect, onClose }) {
     </Sheet>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  // The height fills the space above the keyboard, so the field stays still as matches change.
+  search: { minHeight: 400, gap: SPACING.md },
+  searchField: { backgroundColor: colors.background },
+}));

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/base/Button.js';
 import { Text } from '../../components/base/Text.js';
 import { MonthlyBarChart } from '../../components/charts/MonthlyBarChart.js';
@@ -31,7 +31,6 @@ export function SpendingSheet({ month, onSelectMonth, onClose }) {
   return (
     <Sheet
       title={t('spending.title')}
-      subtitle={t('spending.total', { amount: formatKrw(sumExpenses(expenses)) })}
       onClose={onClose}
       footer={
         <Button
@@ -43,6 +42,14 @@ export function SpendingSheet({ month, onSelectMonth, onClose }) {
         />
       }
     >
+      <View accessible>
+        <Text variant="caption" color="muted">
+          {t('balance.spent')}
+        </Text>
+        <Text variant="display" isTabular numberOfLines={1} adjustsFontSizeToFit>
+          {formatKrw(sumExpenses(expenses))}
+        </Text>
+      </View>
       <PayerTotals expenses={expenses} />
       <Text role="heading" variant="section" style={styles.heading}>
         {t('spending.byMonth')}

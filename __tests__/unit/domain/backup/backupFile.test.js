@@ -32,19 +32,19 @@ test.each([
   ['JSON null', 'notBackup', 'null'],
   ['the JSON of another app', 'notBackup', '{"version":1,"records":{}}'],
   ['a truncated file', 'damaged', BACKUP_V1_TEXT.slice(0, 500)],
-  ['a file without records', 'damaged', editBackup({ records: undefined })],
-  ['a misspelled collection', 'damaged', editBackup({ records: { plaecs: [] } })],
+  ['a file without records', 'invalidField', editBackup({ records: undefined })],
+  ['a misspelled collection', 'invalidField', editBackup({ records: { plaecs: [] } })],
   ['a later version', 'newerVersion', editBackup({ version: 2 })],
   ['UTF-16', 'unreadable', Buffer.from(`\uFEFF${BACKUP_V1_TEXT}`, 'utf16le').toString()],
 ])('refuses %s as %s', (_, expectedCode, text) => {
   expect(() => parseBackup(text)).toThrow(expect.objectContaining({ code: expectedCode }));
 });
 
-test('names the collection and number of an invalid record', () => {
+test('names the collection, number and field of an invalid record', () => {
   const text = editBackup({ records: { places: [createPlace(), createPlace({ stars: 6 })] } });
 
   expect(() => parseBackup(text)).toThrow(
-    expect.objectContaining({ details: { collection: 'places', recordNumber: 2 } }),
+    expect.objectContaining({ details: { collection: 'places', recordNumber: 2, field: 'stars' } }),
   );
 });
 
