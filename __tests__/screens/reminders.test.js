@@ -57,6 +57,16 @@ describe('scheduling', () => {
     expect(listTitles()).toEqual(['Concert']);
   });
 
+  test('a language change rewrites the notifications', async () => {
+    const { listTitles } = await renderWithPermission('granted');
+    await openSettings();
+
+    await pressControl(/^Language/);
+    await pressControl('한국어', 'radio');
+
+    expect(listTitles()).toContain('300일');
+  });
+
   test('signing out cancels every notification', async () => {
     const { backend, listTitles } = await renderWithPermission('granted');
 

@@ -1,8 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildRecordPath } from '../../domain/documentPaths.js';
 import { emitAppState } from '../support/emitAppState.js';
 import { COUPLE_ID, createAnniversary } from '../support/recordFactories.js';
-import { advanceTime, enterText, pressControl, renderApp, TODAY } from '../support/renderApp.js';
+import {
+  advanceTime,
+  enterText,
+  pickDate,
+  pressControl,
+  renderApp,
+  TODAY,
+} from '../support/renderApp.js';
 import { USER } from '../support/seedFakeCouple.js';
 
 const TRIP = createAnniversary({ title: 'First trip', date: '2025-01-27' });
@@ -24,12 +31,6 @@ async function openTripForm() {
   const app = await openTogether({ records: { anniversaries: [TRIP] } });
   await pressControl(/First trip/);
   return app;
-}
-
-async function pickDate(date) {
-  await pressControl(/^Date:/);
-  fireEvent(screen.getByTestId('date-picker'), 'change', date);
-  await advanceTime();
 }
 
 async function editTripAsPartner(server, changes) {
@@ -80,7 +81,7 @@ describe('anniversaries', () => {
     await openNewForm();
 
     await pressControl('Minjun’s birthday');
-    await pickDate('1998-01-27');
+    await pickDate('Date', '1998-01-27');
     await pressControl('Save anniversary');
 
     expect(screen.getByRole('button', { name: /Minjun’s birthday/ })).toHaveTextContent(/D-12/);
@@ -114,6 +115,14 @@ describe('anniversaries', () => {
     await pressControl('Save anniversary');
 
     expect(server.getDocument(TRIP_PATH)).toMatchObject({ title: 'Jeju trip', date: '2025-02-02' });
+  });
+
+  test('saving without a change writes nothing', async () => {
+    const { server } = await openTripForm();
+
+    await pressControl('Save anniversary');
+
+    expect(server.getDocument(TRIP_PATH)).toEqual(TRIP);
   });
 
   test('the form says so when the partner deletes its anniversary', async () => {

@@ -27,6 +27,13 @@ export async function enterText(label, text) {
   await advanceTime();
 }
 
+/** Opens the DateField labelled `label` and picks `calendarDate`. */
+export async function pickDate(label, calendarDate) {
+  await pressControl(new RegExp(`^${label}:`));
+  fireEvent(screen.getByTestId('date-picker'), 'change', calendarDate);
+  await advanceTime();
+}
+
 /**
  * Renders the whole app at noon of TODAY under fake timers, with the real store and sync code on a
  * fake server. `members`, `couple` and `records` seed it; `members: []` seeds no couple, and

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/base/Button.js';
 import { Card } from '../../components/base/Card.js';
-import { Chip } from '../../components/base/Chip.js';
+import { Chip, ChipRow } from '../../components/base/Chip.js';
 import { Notice } from '../../components/base/Notice.js';
 import { FieldRow } from '../../components/forms/FieldRow.js';
 import { Stepper } from '../../components/forms/Stepper.js';
@@ -78,16 +78,17 @@ export function ReminderField({ value, nextDate, onChange }) {
             />
           </FieldRow>
           <View role="radiogroup" aria-label={t('reminder.daysBefore')} style={styles.presets}>
-            {Object.entries(PRESET_DAYS_BEFORE).map(([name, daysBefore]) => (
-              <Chip
-                key={name}
-                role="radio"
-                label={t(`reminder.presets.${name}`)}
-                isSelected={value === daysBefore}
-                onPress={() => onChange(daysBefore)}
-                style={styles.preset}
-              />
-            ))}
+            <ChipRow>
+              {Object.entries(PRESET_DAYS_BEFORE).map(([name, daysBefore]) => (
+                <Chip
+                  key={name}
+                  role="radio"
+                  label={t(`reminder.presets.${name}`)}
+                  isSelected={value === daysBefore}
+                  onPress={() => onChange(daysBefore)}
+                />
+              ))}
+            </ChipRow>
           </View>
           <DeliveryNotice />
         </View>
@@ -98,6 +99,5 @@ export function ReminderField({ value, nextDate, onChange }) {
 
 const styles = StyleSheet.create({
   options: { gap: SPACING.sm, paddingVertical: SPACING.xs },
-  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
-  preset: { flexGrow: 1 },
+  presets: { marginHorizontal: -SPACING.lg },
 });

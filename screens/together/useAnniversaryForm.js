@@ -33,11 +33,11 @@ export function useAnniversaryForm(anniversaryId) {
   const closeForm = useDiscardGuard(isDirty);
 
   async function saveAnniversary(values) {
-    if (anniversaryId) {
+    if (!anniversaryId) {
+      await createRecord('anniversaries', values);
+    } else if (isDirty || !anniversary) {
       const changes = pick(values, Object.keys(dirtyFields));
       await updateRecord('anniversaries', anniversaryId, { ...changes, deleted: false });
-    } else {
-      await createRecord('anniversaries', values);
     }
     closeForm();
     showToast({ message: t('form.saved') });
