@@ -1,4 +1,4 @@
-import { getArea } from '../../domain/areas/areaCatalog.js';
+import { getArea, getMainlandBounds } from '../../domain/areas/areaCatalog.js';
 import { findMichelinEntry } from '../../domain/michelin/michelinEntries.js';
 import { buildPlaceFields } from '../../domain/newPlace.js';
 import { addCalendarDays } from '../../utils/calendarDate.js';
@@ -6,6 +6,8 @@ import { buildSampleMetadata } from './sampleMetadata.js';
 import venueRows from './sampleVenues.json' with { type: 'json' };
 
 const GRADES_BY_STARS = { 5: 'S', 4: 'A', 3: 'B', 2: 'C', 1: 'C' };
+const SPREAD_RATIO = 0.18;
+const GOLDEN_ANGLE_RADIANS = 2.4;
 
 /** `source` is a dong code, or the id of a Michelin entry. */
 function locateVenue(source, venueIndex) {
@@ -13,9 +15,12 @@ function locateVenue(source, venueIndex) {
   if (entry) {
     return { lat: entry.lat, lng: entry.lng, michelinId: entry.id };
   }
-  // Up to about 40 m from the interior point, so that venues in one dong do not coincide.
+  // Venues surround the interior point, so that those in one dong have separate pins.
   const { lat, lng } = getArea(source);
-  return { lat: lat + 0.0003 * Math.sin(venueIndex), lng: lng + 0.0003 * Math.cos(venueIndex) };
+  const { south, west, north, east } = getMainlandBounds(source);
+  const radius = SPREAD_RATIO * Math.min(north - south, east - west);
+  const angle = venueIndex * GOLDEN_ANGLE_RADIANS;
+  return { lat: lat + radius * Math.sin(angle), lng: lng + radius * Math.cos(angle) };
 }
 
 /** A row is `[name, category, source, stars, daysAgo of each visit, note]`; a wish has no visits. */

@@ -5,9 +5,11 @@ import { computeBounds, computeDistanceMeters, getBoundsCenter } from '../../uti
 import { createRegionAround } from '../../utils/mapRegion.js';
 import { getTileSpanDegrees, MAX_ZOOM, TILE_SIZE } from './viewport.js';
 
-const CLUSTER_RADIUS_POINTS = 60;
+// Wide clusters leave the territory visible; close up, only overlapping pins are merged.
+const CLUSTER_RADIUS_POINTS = { wide: 60, close: 40 };
+const MIN_CLOSE_ZOOM = 14;
 // Pins this close stay clustered at MAX_ZOOM.
-const SAME_SPOT_METERS = 28;
+const SAME_SPOT_METERS = 18;
 const EXPANSION_MARGIN_SCALE = 2;
 
 function toFeature(pin) {
@@ -25,7 +27,7 @@ export function createPinClusterer(pins) {
     new Supercluster({
       minZoom: zoom,
       maxZoom: zoom,
-      radius: CLUSTER_RADIUS_POINTS,
+      radius: zoom >= MIN_CLOSE_ZOOM ? CLUSTER_RADIUS_POINTS.close : CLUSTER_RADIUS_POINTS.wide,
       extent: TILE_SIZE,
     }).load(features),
   );

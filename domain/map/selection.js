@@ -4,12 +4,11 @@ import { getLocalizedName } from '../areas/areaLabels.js';
 import { findMichelinEntry, getEntryDongCode } from '../michelin/michelinEntries.js';
 import { createEntryPin, createVenuePin } from './pins.js';
 
-/** About 1.3 km: a point among its neighbouring streets. */
-export const STREET_SPAN_DEGREES = 0.012;
-
+// About 1 km: a point among its neighbouring streets.
+const POINT_SPAN_DEGREES = 0.009;
 const AREA_MARGIN_SCALE = 1.3;
 // The height that a selection's card covers, relative to the height left above it.
-const CARD_HEIGHT_RATIO = 0.6;
+const CARD_HEIGHT_RATIOS = { area: 0.6, pin: 1.6 };
 
 function selectVenue(venue) {
   return { pin: createVenuePin(venue), areaCode: venue.place.dongCode };
@@ -43,9 +42,9 @@ export function resolveSelection(target, { placesById, venues }) {
 export function getSelectionRegion({ areaCode, pin, landmark }) {
   const location = pin ?? landmark;
   const region = location
-    ? createRegionAround(location, STREET_SPAN_DEGREES)
+    ? createRegionAround(location, POINT_SPAN_DEGREES)
     : convertBoundsToRegion(getMainlandBounds(areaCode), AREA_MARGIN_SCALE);
-  const cardDegrees = region.latitudeDelta * CARD_HEIGHT_RATIO;
+  const cardDegrees = region.latitudeDelta * CARD_HEIGHT_RATIOS[pin ? 'pin' : 'area'];
 
   return {
     ...region,

@@ -21,11 +21,7 @@ export function PinListSheet({ pins, onSelect, onClose }) {
   }
 
   return (
-    <Sheet
-      title={t('sameSpot')}
-      subtitle={t('placeCount', { count: pins.length })}
-      onClose={onClose}
-    >
+    <Sheet title={t('sameSpot', { count: pins.length })} onClose={onClose}>
       <PagedRows items={pins} renderItem={renderPin} />
     </Sheet>
   );

@@ -34,7 +34,7 @@ const PinMarker = memo(function PinMarker({ category, isWish, isInGuide, isSelec
 const ClusterMarker = memo(function ClusterMarker({ pinCount, ...props }) {
   const { t } = useTranslation('map');
   return (
-    <MapMarker label={t('placeCount', { count: pinCount })} size={52} zIndex={1} {...props}>
+    <MapMarker label={t('cluster', { count: pinCount })} size={52} zIndex={1} {...props}>
       <ClusterPin pinCount={pinCount} />
     </MapMarker>
   );

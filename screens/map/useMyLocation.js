@@ -1,7 +1,9 @@
 import { useState } from 'react';
-import { STREET_SPAN_DEGREES } from '../../domain/map/selection.js';
 import { useCurrentLocation } from '../../hooks/useCurrentLocation.js';
 import { createRegionAround } from '../../utils/mapRegion.js';
+
+// About 2 km: the dongs within walking distance.
+const NEARBY_SPAN_DEGREES = 0.024;
 
 /** Returns the state of useCurrentLocation, `showMyLocation()` and whether it has ever succeeded. */
 export function useMyLocation(moveCamera) {
@@ -12,7 +14,7 @@ export function useMyLocation(moveCamera) {
     const location = await requestLocation();
     if (location) {
       setHasLocated(true);
-      moveCamera(createRegionAround(location, STREET_SPAN_DEGREES));
+      moveCamera(createRegionAround(location, NEARBY_SPAN_DEGREES));
     }
   }
 

@@ -12,10 +12,11 @@ import { formatAreaName } from '../../../domain/areas/areaLabels.js';
 import { getPixelOf, getVisibleBounds, MIN_SCALES } from './camera.js';
 
 const CHARACTER_WIDTHS = { en: 5.4, ko: 9 };
-const LABEL_GAP = { x: 8, y: 20 };
-const MARKER_WIDTH = 22;
+const LABEL_GAP = { x: 8, y: 22 };
+const MARKER_WIDTH = 26;
+const LABEL_SHIFT = 40;
 // A label may overhang its area, up to this multiple of the area's width.
-const MAX_OVERHANG_RATIOS = { region: 3, district: 1.2, dong: 1 };
+const MAX_OVERHANG_RATIOS = { region: 2.5, district: 1.2, dong: 1 };
 
 function listLabelledAreaCodes(view) {
   const bounds = getVisibleBounds(view);
@@ -50,6 +51,14 @@ function areBoxesOverlapping(first, second) {
   );
 }
 
+/** Returns `label` clear of `markerBoxes`, or undefined. Only a large area has room to shift it. */
+function avoidMarkers(label, markerBoxes) {
+  const offsets = label.maxWidth > 4 * LABEL_SHIFT ? [0, LABEL_SHIFT, -LABEL_SHIFT] : [0];
+  return offsets
+    .map((offset) => ({ ...label, y: label.y + offset }))
+    .find((shiftedLabel) => !markerBoxes.some((box) => areBoxesOverlapping(box, shiftedLabel)));
+}
+
 /** Names the areas that have room for it. Seoul's win an overlap, and then the wider area. */
 export function LabelLayer({ view, frame, markerLocations }) {
   const language = useLanguage();
@@ -59,8 +68,8 @@ export function LabelLayer({ view, frame, markerLocations }) {
   });
   const candidates = listLabelledAreaCodes(view)
     .map((areaCode) => measureLabel(areaCode, view.camera, language))
-    .filter((label) => isLabelLegible(label, frame))
-    .filter((label) => !markerBoxes.some((box) => areBoxesOverlapping(box, label)));
+    .map((label) => avoidMarkers(label, markerBoxes))
+    .filter((label) => label && isLabelLegible(label, frame));
 
   const labels = [];
   for (const candidate of orderBy(candidates, ['isSeoul', 'maxWidth'], ['desc', 'desc'])) {

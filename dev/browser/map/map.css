@@ -15,11 +15,11 @@
   user-select: none;
 }
 .map-dark {
-  --sea: #0b0f26;
-  --abroad: #131029;
-  --land: #181430;
-  --seoul: #241e47;
-  --boundary: #322b5c;
+  --sea: #0d1733;
+  --abroad: #0d0a1e;
+  --land: #100c24;
+  --seoul: #191436;
+  --boundary: #28224d;
   --label: #aba6d3;
 }
 .map > svg {
