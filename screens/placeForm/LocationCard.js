@@ -31,6 +31,7 @@ export function LocationCard({ locationField }) {
         mapHeight={MAP_HEIGHT}
         mapAction={
           <Chip
+            icon="pencil"
             label={t(location.isApproximate ? 'location.checkPin' : 'location.change')}
             aria-label={t(location.isApproximate ? 'location.checkPin' : 'location.changeLabel')}
             onPress={() => openPicker({ startsWithSearch: false })}

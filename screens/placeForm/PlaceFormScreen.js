@@ -37,7 +37,7 @@ function StatusControl() {
 /** `place` is the version that the form opened, and null in the mode `add`. */
 function PlaceForm({ mode, place, isDeleted, initialValues }) {
   const { t } = useTranslation('placeForm');
-  const { scrollProps, scrollToTop, noteFocusProps } = useFormScroll();
+  const { scrollProps, nameCardProps, noteCardProps, scrollToTop } = useFormScroll();
   const { form, textKey, reloadTexts } = usePlaceForm({ mode, place, initialValues });
   const locationField = useLocationField(form, { onNameReplaced: reloadTexts });
   const venueMatch = useVenueMatch(form, place);
@@ -73,12 +73,13 @@ function PlaceForm({ mode, place, isDeleted, initialValues }) {
                 textKey={textKey}
                 venueMatch={venueMatch}
                 onSuggestionPress={locationField.fillVenue}
+                {...nameCardProps}
               />
             </>
           ) : (
             <FixedVenueCard place={place} />
           )}
-          <VisitCard textKey={textKey} noteFocusProps={noteFocusProps} />
+          <VisitCard textKey={textKey} {...noteCardProps} />
         </ScrollContent>
       </Screen>
     </FormProvider>

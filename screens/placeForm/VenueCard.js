@@ -12,7 +12,7 @@ import { NameSuggestions } from './NameSuggestions.js';
 import { RevisitOffer } from './RevisitOffer.js';
 
 /** The name and the category. An accepted revisit takes its venue's category, so hides the picker. */
-export function VenueCard({ textKey, venueMatch, onSuggestionPress }) {
+export function VenueCard({ textKey, venueMatch, onSuggestionPress, ...cardProps }) {
   const { t } = useTranslation('placeForm');
   const { control } = useFormContext();
   const { venue, offeredVenue, candidates, setOfferAccepted } = venueMatch;
@@ -20,7 +20,7 @@ export function VenueCard({ textKey, venueMatch, onSuggestionPress }) {
   const hasOtherRecords = !offeredVenue && venue !== null && listVenueRecords(venue).length > 1;
 
   return (
-    <Card style={styles.card}>
+    <Card style={styles.card} {...cardProps}>
       <TextField
         key={textKey}
         control={control}

@@ -1,6 +1,6 @@
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../components/base/Card.js';
 import { DateField } from '../../components/forms/DateField.js';
 import { FieldRow } from '../../components/forms/FieldRow.js';
@@ -23,14 +23,14 @@ function VisitDateField() {
   );
 }
 
-export function VisitCard({ textKey, noteFocusProps }) {
+export function VisitCard({ textKey, ...cardProps }) {
   const { t } = useTranslation('placeForm');
   const { control } = useFormContext();
   const status = useWatch({ name: 'status' });
   const isWish = status === 'wish';
 
   return (
-    <Card style={styles.card}>
+    <Card style={styles.card} {...cardProps}>
       {isWish ? (
         <FieldRow label={t('wish.notVisited')} hint={t('wish.rateLater')} />
       ) : (
@@ -38,16 +38,14 @@ export function VisitCard({ textKey, noteFocusProps }) {
       )}
       <GradePicker disabled={isWish} />
       <StarPicker disabled={isWish} />
-      <View {...noteFocusProps}>
-        <TextField
-          key={textKey}
-          control={control}
-          name="note"
-          label={t('fields.note')}
-          placeholder={t(`fields.notePlaceholder.${status}`)}
-          multiline
-        />
-      </View>
+      <TextField
+        key={textKey}
+        control={control}
+        name="note"
+        label={t('fields.note')}
+        placeholder={t(`fields.notePlaceholder.${status}`)}
+        multiline
+      />
     </Card>
   );
 }

@@ -1,23 +1,35 @@
 import { useRef } from 'react';
 
-/** Keeps the note, which is the last field, in view when the keyboard shrinks the scroll view. */
+/**
+ * Keeps the focused text field in view when the keyboard shrinks the scroll view. `nameCardProps`
+ * and `noteCardProps` go on the cards that hold the fields, which receive their focus events.
+ */
 export function useFormScroll() {
   const scrollViewRef = useRef(null);
-  const isNoteFocusedRef = useRef(false);
+  const focusedFieldNameRef = useRef(null);
+  const nameCardOffsetRef = useRef(0);
 
-  function revealFocusedNote() {
-    if (isNoteFocusedRef.current) {
+  function revealFocusedField() {
+    if (focusedFieldNameRef.current === 'name') {
+      scrollViewRef.current.scrollTo({ y: nameCardOffsetRef.current });
+    } else if (focusedFieldNameRef.current === 'note') {
       scrollViewRef.current.scrollToEnd();
     }
   }
 
-  function setNoteFocused(isFocused) {
-    isNoteFocusedRef.current = isFocused;
+  function setFocusedField(fieldName) {
+    focusedFieldNameRef.current = fieldName;
   }
 
+  function measureNameCard({ nativeEvent }) {
+    nameCardOffsetRef.current = nativeEvent.layout.y;
+  }
+
+  const onBlur = () => setFocusedField(null);
   return {
-    scrollProps: { ref: scrollViewRef, onLayout: revealFocusedNote },
-    noteFocusProps: { onFocus: () => setNoteFocused(true), onBlur: () => setNoteFocused(false) },
+    scrollProps: { ref: scrollViewRef, onLayout: revealFocusedField },
+    nameCardProps: { onFocus: () => setFocusedField('name'), onBlur, onLayout: measureNameCard },
+    noteCardProps: { onFocus: () => setFocusedField('note'), onBlur },
     scrollToTop: () => scrollViewRef.current?.scrollTo({ y: 0 }),
   };
 }

@@ -1,6 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useController } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { isNearMichelinEntry } from '../../domain/places/nearbyVenues.js';
 import { useCurrentLocation } from '../../hooks/useCurrentLocation.js';
 
@@ -44,6 +45,12 @@ export function useLocationField(form, { onNameReplaced }) {
     }
   }
 
+  function openPicker({ startsWithSearch }) {
+    const { location, category, status } = form.getValues();
+    Keyboard.dismiss();
+    navigation.navigate('LocationPicker', { location, category, status, startsWithSearch });
+  }
+
   const locateInitially = useEffectEvent(() => {
     if (field.value === null) {
       // As a default value it is not an edit, so closing the untouched form asks nothing.
@@ -80,12 +87,6 @@ export function useLocationField(form, { onNameReplaced }) {
     problem,
     fillVenue,
     locate: () => startLocating(changeLocation),
-    openPicker: ({ startsWithSearch }) =>
-      navigation.navigate('LocationPicker', {
-        startsWithSearch,
-        location: field.value,
-        category: form.getValues('category'),
-        status: form.getValues('status'),
-      }),
+    openPicker,
   };
 }

@@ -11,24 +11,25 @@ import { useIsDownloading } from '../../hooks/useSyncState.js';
 // On a short phone the small size keeps the button above the tab bar.
 const SHORT_WINDOW_HEIGHT = 720;
 const ILLUSTRATION_SIZES = {
-  small: { width: 144, height: 116 },
-  large: { width: 250, height: 204 },
+  small: { width: 144, height: 116, pinScale: 0.72 },
+  large: { width: 250, height: 204, pinScale: 1 },
 };
 const DECORATIVE_PINS = [
-  { category: 'cafe', lat: 37.555, lng: 126.915, size: 44, isMain: true },
-  { category: 'activity', lat: 37.645, lng: 127.045, size: 32 },
-  { category: 'restaurant', lat: 37.505, lng: 127.07, size: 34 },
+  { category: 'cafe', lat: 37.555, lng: 126.915, fullSize: 44, isMain: true },
+  { category: 'activity', lat: 37.645, lng: 127.045, fullSize: 32 },
+  { category: 'restaurant', lat: 37.505, lng: 127.07, fullSize: 34 },
 ];
 
 function PinnedSeoulIllustration({ status }) {
   const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
-  const frame = ILLUSTRATION_SIZES[isShortWindow ? 'small' : 'large'];
+  const { pinScale, ...frame } = ILLUSTRATION_SIZES[isShortWindow ? 'small' : 'large'];
   const { toPixels } = fitLayerViewport('seoul', frame);
 
   return (
     <View>
       <TerritoryMap layer="seoul" {...frame} />
-      {DECORATIVE_PINS.map(({ category, size, isMain, ...location }) => {
+      {DECORATIVE_PINS.map(({ category, fullSize, isMain, ...location }) => {
+        const size = fullSize * pinScale;
         const { x, y } = toPixels(location);
         return (
           <View key={category} style={[styles.pin, { left: x - size / 2, top: y - size / 2 }]}>
