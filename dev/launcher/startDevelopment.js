@@ -1,4 +1,5 @@
 // Usage: node dev/launcher/startDevelopment.js browser|phone
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { LOOPBACK_HOST } from '../shared/emulatorSettings.js';
 import { HOST, PREVIEW_PORT, ROOT_DIRECTORY } from './environment.js';
@@ -13,6 +14,12 @@ const expoArguments = [
   HOST === LOOPBACK_HOST ? '--localhost' : '--lan',
   ...(entryName === 'phone' ? ['--dev-client'] : []),
 ];
+
+// Expo reads .env only beside the entry, and a development build needs the root's Maps key.
+const settingsPath = path.join(ROOT_DIRECTORY, '.env');
+if (existsSync(settingsPath)) {
+  process.loadEnvFile(settingsPath);
+}
 
 console.log('Starting the Firebase emulators…');
 await runWithEmulators(
