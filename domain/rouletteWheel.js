@@ -5,6 +5,7 @@ import { listDongCodes } from './areas/areaCatalog.js';
 const TURN_DEGREES = 360;
 export const SEGMENT_COUNT = 10;
 export const SEGMENT_DEGREES = TURN_DEGREES / SEGMENT_COUNT;
+export const SPIN_DURATION_MS = 3800;
 
 // Less than half a segment, so that the pointer never stops near a boundary.
 const MAX_STOP_OFFSET_DEGREES = 0.3 * SEGMENT_DEGREES;

@@ -35,7 +35,8 @@ export function useMissionLabels() {
   }
 
   function formatPeriod({ periodStart, periodEnd }) {
-    return t('period', { start: formatDate(periodStart), end: formatDate(periodEnd) });
+    const [start, end] = [periodStart, periodEnd].map((date) => formatDate(date, 'full'));
+    return t('period', { start, end });
   }
 
   /** "22 days left", "Completed Jan 9, 2026" and so on. */

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/base/Button.js';
 import { Card } from '../../components/base/Card.js';
+import { DeletedRecordScreen } from '../../components/layout/DeletedRecordScreen.js';
 import { Header } from '../../components/layout/Header.js';
 import { Screen } from '../../components/layout/Screen.js';
 import { ScrollContent } from '../../components/layout/ScrollContent.js';
@@ -8,7 +9,6 @@ import { canRetryMission } from '../../domain/missions.js';
 import { useDeleteRecord } from '../../hooks/useDeleteRecord.js';
 import { useMissions } from '../../hooks/useMissions.js';
 import { CountedVisits } from './CountedVisits.js';
-import { DeletedMissionScreen } from './DeletedMissionScreen.js';
 import { MissionCard } from './MissionCard.js';
 import { MissionRules } from './MissionRules.js';
 import { useStartMission } from './useStartMission.js';
@@ -45,7 +45,14 @@ export function MissionDetailScreen({ navigation, route }) {
   const { retryMission } = useStartMission(({ id }) => navigation.setParams({ missionId: id }));
 
   if (!mission) {
-    return <DeletedMissionScreen />;
+    return (
+      <DeletedRecordScreen
+        headerTitle={t('detail.title')}
+        title={t('missing.title')}
+        message={t('missing.message')}
+        actionLabel={t('missing.action')}
+      />
+    );
   }
 
   function renderNextStep() {

@@ -36,7 +36,7 @@ function TypeField({ control }) {
         {t('form.type')}
       </Text>
       <ListRow
-        aria-label={`${t('form.type')}: ${label}`}
+        aria-label={`${t('form.type')}: ${label}. ${description}`}
         leading={<IconTile icon={icon} color={color} />}
         title={label}
         subtitle={description}

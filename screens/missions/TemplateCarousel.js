@@ -13,11 +13,11 @@ import { TemplateSheet } from './TemplateSheet.js';
 
 function TemplateCard({ template, onSelect }) {
   const { t } = useTranslation('missions');
-  const { formatGoal, formatTitle } = useMissionLabels();
+  const { formatGoal } = useMissionLabels();
   const mission = buildTemplateMission(template, useToday());
 
   return (
-    <Card aria-label={formatTitle(mission)} onPress={() => onSelect(mission)} style={styles.card}>
+    <Card onPress={() => onSelect(mission)} style={styles.card}>
       <MissionIcon mission={mission} size={40} />
       <View>
         <Text variant="itemTitle">{formatGoal(mission)}</Text>

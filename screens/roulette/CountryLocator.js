@@ -2,22 +2,29 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { fitLayerViewport, TerritoryMap } from '../../components/areas/TerritoryMap.js';
 import { RADII } from '../../constants/theme.js';
-import { createThemedStyles } from '../../contexts/ThemeContext.js';
+import { createThemedStyles, useTheme } from '../../contexts/ThemeContext.js';
 import { getArea } from '../../domain/areas/areaCatalog.js';
 
-const DOT_SIZE = 14;
+const DOT_SIZE = 12;
 
 /** A square map of Korea that shades the region of `dongCode` and marks the dong with a dot. */
 export const CountryLocator = memo(function CountryLocator({ dongCode, size }) {
   const styles = useStyles();
+  const { colors } = useTheme();
   const dong = getArea(dongCode);
   const frame = { width: size, height: size };
   const { x, y } = fitLayerViewport('korea', frame).toPixels(dong);
-  const shadedRegions = new Map([[dong.regionCode, { visitCount: 1 }]]);
+  // TerritoryMap shades by visit count, so this selects its darkest shade.
+  const shadedRegions = new Map([[dong.regionCode, { visitCount: Infinity }]]);
 
   return (
     <View style={frame}>
-      <TerritoryMap layer="korea" claims={shadedRegions} {...frame} />
+      <TerritoryMap
+        layer="korea"
+        claims={shadedRegions}
+        palette={{ unclaimed: colors.borderStrong }}
+        {...frame}
+      />
       <View style={[styles.dot, { left: x, top: y }]} />
     </View>
   );

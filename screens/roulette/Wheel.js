@@ -78,7 +78,7 @@ export function Wheel({ dongCodes, rotation, isSpinning, onSpin }) {
           <WheelFace dongCodes={dongCodes} />
         </Animated.View>
         <View style={styles.hub}>
-          <Icon name="heart" size={36} color="accent" />
+          <Icon name="heart" size={32} color="accent" />
         </View>
         <WheelPointer rotation={rotation} />
       </View>
@@ -100,7 +100,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   // The corners of the rotated square would otherwise intercept touches around the wheel.
   face: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   hub: {
-    width: '21%',
+    width: '19%',
     aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',

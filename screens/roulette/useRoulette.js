@@ -6,13 +6,16 @@ import { useLanguage } from '../../contexts/LanguageContext.js';
 import { useAccount } from '../../contexts/SessionContext.js';
 import { formatAreaLabel } from '../../domain/areas/areaLabels.js';
 import { buildSpinFields, drawDongCode } from '../../domain/roulette.js';
-import { planWheelStop, sampleWheelDongCodes } from '../../domain/rouletteWheel.js';
+import {
+  planWheelStop,
+  sampleWheelDongCodes,
+  SPIN_DURATION_MS,
+} from '../../domain/rouletteWheel.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useHaptics } from '../../hooks/useHaptics.js';
 import { useRecord } from '../../hooks/useRecords.js';
 import { useSpinHistory } from './useSpinHistory.js';
 
-export const SPIN_DURATION_MS = 3800;
 const SPIN_TIMING = { duration: SPIN_DURATION_MS, easing: Easing.out(Easing.cubic) };
 const DEFAULT_TURN_COUNT = 4;
 const getRandomNumber = () => Math.random();
