@@ -18,7 +18,7 @@ service cloud.firestore {
     }
 
     function isText(value, minLength, maxLength) {
-      return value is string && value.size() >= minLength && value.size() <= maxLength;
+      return value is string && value.trim().size() >= minLength && value.size() <= maxLength;
     }
 
     function isInteger(value, minimum, maximum) {
@@ -37,19 +37,32 @@ service cloud.firestore {
       return value is string && value.matches('[A-Za-z0-9_-]{1,128}');
     }
 
+    function isLeapYear(year) {
+      return year % 4 == 0 && (year % 100 != 0 || year % 400 == 0);
+    }
+
     function isCalendarDate(value) {
-      return value is string && value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
+      return value is string
+        && value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+        && !(value[5:10] in ['02-30', '02-31', '04-31', '06-31', '09-31', '11-31'])
+        && (value[5:10] != '02-29' || isLeapYear(int(value[0:4])));
     }
 
     function isDongCode(value) {
       return value is string && value.matches('[0-9]{8}');
     }
 
+    // A fixed maximum would let one member write a version that no edit can follow. This one keeps
+    // advancing, and lies 100 years ahead so that a phone with a wrong clock can still write.
+    function getMaxUpdatedAt() {
+      return (request.time + duration.value(36500, 'd')).toMillis();
+    }
+
     // Last writer wins: a write must be newer than the version that it replaces.
     function isStampedByCaller(data) {
       return data.updatedBy == request.auth.uid
         && data.syncedAt == request.time
-        && isEpochMilliseconds(data.updatedAt)
+        && isInteger(data.updatedAt, 0, getMaxUpdatedAt())
         && (resource == null || data.updatedAt > resource.data.updatedAt);
     }
 

@@ -25,7 +25,7 @@ function keepAlphanumerics(text) {
  * Returns the code that `text` spells, or the one in an invitation message, or null. Inside a
  * message only upper case counts, as "places" is a valid code too, and an invitation ends with its code.
  */
-export function findInviteCode(text) {
+function findInviteCode(text) {
   const alphanumerics = keepAlphanumerics(text);
   if (WHOLE_CODE_PATTERN.test(alphanumerics)) {
     return alphanumerics;

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useAccountState } from '../contexts/SessionContext.js';
 import { useTheme } from '../contexts/ThemeContext.js';
 import { PairingScreen } from '../screens/pairing/PairingScreen.js';
+import { PartnerChangeObserver } from '../screens/pairing/PartnerChangeObserver.js';
 import { AccountLoadingScreen } from '../screens/signIn/AccountLoadingScreen.js';
 import { ReminderCleanup } from '../screens/together/ReminderCleanup.js';
 import { selectCouple } from '../services/account/selectors.js';
@@ -37,6 +38,7 @@ export function AccountStack({ stackOptions }) {
         )}
         <Stack.Screen name="Pairing" component={PairingScreen} />
       </Stack.Navigator>
+      <PartnerChangeObserver />
       {coupleId &&
         COUPLE_OBSERVERS.map((Observer, index) => <Observer key={`${coupleId}-${index}`} />)}
       {!coupleId && <ReminderCleanup />}

@@ -3,7 +3,6 @@ import * as ledger from '../screens/ledger/feature.js';
 import * as map from '../screens/map/feature.js';
 import * as michelin from '../screens/michelin/feature.js';
 import * as missions from '../screens/missions/feature.js';
-import * as pairing from '../screens/pairing/feature.js';
 import * as places from '../screens/places/feature.js';
 import * as roulette from '../screens/roulette/feature.js';
 import * as settings from '../screens/settings/feature.js';
@@ -17,7 +16,6 @@ const FEATURES = [
   map,
   michelin,
   missions,
-  pairing,
   places,
   roulette,
   settings,

@@ -15,6 +15,8 @@ const DEFAULT_PREFERENCES = {
   /** The due reminders that have had their toast, and those whose card the user has closed. */
   announcedReminderIds: [],
   dismissedReminderIds: [],
+  /** The `{ userId, coupleId, partnerId }` that this phone last showed. */
+  seenMembership: null,
 };
 
 /** Resolves with this phone's preference store. Unreadable preferences are reported and reset. */

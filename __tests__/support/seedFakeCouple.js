@@ -15,6 +15,8 @@ export function seedFakeCouple(server, { members = [USER, PARTNER], couple, reco
     startDate: '2025-05-08',
     inviteCode: null,
     inviteExpiresAt: null,
+    hasFormerPartner: false,
+    jobId: null,
     ...couple,
   });
   for (const { userId, displayName } of members) {

@@ -44,7 +44,16 @@ export async function seedCouple({ coupleId, logins, startDate, records = {} }) 
   await writeDocuments([
     [
       buildCouplePath(coupleId),
-      { ...metadata, id: coupleId, memberIds, startDate, inviteCode: null, inviteExpiresAt: null },
+      {
+        ...metadata,
+        id: coupleId,
+        memberIds,
+        startDate,
+        inviteCode: null,
+        inviteExpiresAt: null,
+        hasFormerPartner: false,
+        jobId: null,
+      },
     ],
     ...logins.map(({ id, name }) => [
       buildUserPath(id),

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconTile } from '../../components/base/IconTile.js';
 import { ListRow } from '../../components/layout/ListRow.js';
-import { useAccount, useSession } from '../../contexts/SessionContext.js';
+import { useAccount } from '../../contexts/SessionContext.js';
 import { useCouple } from '../../hooks/useCouple.js';
 import { MembershipButton } from './MembershipButton.js';
 import { RecordsSheet } from './RecordsSheet.js';
@@ -17,14 +17,9 @@ const EFFECT_TILES = {
 export function DeleteAccountSheet({ onClose }) {
   const { t } = useTranslation('pairing');
   const { deleteAccount } = useAccount();
-  const { signOut } = useSession();
   const { partnerId } = useCouple();
   const effects = ['profile', partnerId ? 'sharedRecords' : 'soloRecords'];
-
-  const { runChange, isRunning, failureReason } = useMembershipChange(async () => {
-    await deleteAccount();
-    await signOut({ shouldDiscardUnsent: true });
-  });
+  const { runChange, isRunning, failureReason } = useMembershipChange(deleteAccount);
 
   return (
     <RecordsSheet

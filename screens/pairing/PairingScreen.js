@@ -14,20 +14,19 @@ import { usePairingForm } from './usePairingForm.js';
 export function PairingScreen({ navigation, route }) {
   const { couple, partnerId } = useCouple();
   const openMap = useCallback(() => navigation.popTo('Tabs', { screen: 'Map' }), [navigation]);
-  const form = usePairingForm({
-    initialMode: route.params?.mode ?? 'create',
-    onStartedSolo: openMap,
-  });
+  const form = usePairingForm(route.params?.mode ?? 'create');
   const activeInvite = useActiveInvite();
   const visibleInvite = form.mode === 'create' ? activeInvite : null;
-  // The new couple can arrive before the call returns, and the layout should hold still until then.
-  const isFirstRun = !couple || form.runningAction === 'solo';
+  const hasStartedSolo = couple !== null && form.latestAction === 'solo';
+  const isFinished = hasStartedSolo || partnerId !== null;
+  // The layout holds still while the map replaces this screen.
+  const isFirstRun = couple === null || hasStartedSolo;
 
   useEffect(() => {
-    if (partnerId) {
+    if (isFinished) {
       openMap();
     }
-  }, [partnerId, openMap]);
+  }, [isFinished, openMap]);
 
   return (
     <Screen

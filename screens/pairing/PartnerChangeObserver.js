@@ -5,25 +5,31 @@ import { useCouple } from '../../hooks/useCouple.js';
 import { PairedDialog, PartnerLeftDialog } from './PartnerDialogs.js';
 
 /**
- * Announces that a partner joined or left the user's couple. The membership that the user last saw
- * is stored, so a change made while the app was closed is announced too.
+ * Announces a new partner, or that the partner left. The membership that this phone last showed is
+ * stored, so a change made while the app was closed is announced too.
  */
 export function PartnerChangeObserver() {
   const { userId, partnerId, couple } = useCouple();
   const [seenMembership, setSeenMembership] = usePreference('seenMembership');
   const showDialog = useShowDialog();
+  const coupleId = couple?.id ?? null;
 
   const announceChange = useEffectEvent(() => {
-    const isSameCouple = seenMembership?.userId === userId && seenMembership.coupleId === couple.id;
-    if (isSameCouple && seenMembership.partnerId !== partnerId) {
-      showDialog(partnerId ? PairedDialog : PartnerLeftDialog);
+    setSeenMembership({ userId, coupleId, partnerId });
+    if (seenMembership?.userId !== userId || seenMembership.partnerId === partnerId) {
+      return;
     }
-    setSeenMembership({ userId, coupleId: couple.id, partnerId });
+    if (partnerId) {
+      showDialog(PairedDialog);
+    } else if (seenMembership.coupleId === coupleId) {
+      // The one who leaves gets a new couple, and needs no telling.
+      showDialog(PartnerLeftDialog);
+    }
   });
 
   useEffect(() => {
     announceChange();
-  }, [partnerId]);
+  }, [coupleId, partnerId]);
 
   return null;
 }

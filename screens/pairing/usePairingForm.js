@@ -2,21 +2,18 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useShowDialog } from '../../contexts/OverlayContext.js';
 import { useAccount } from '../../contexts/SessionContext.js';
 import { useToday } from '../../contexts/TodayContext.js';
 import { inviteFormSchema, suggestNickname } from '../../domain/inviteForm.js';
 import { useCouple } from '../../hooks/useCouple.js';
-import { PairedDialog } from './PartnerDialogs.js';
 import { useMembershipChange } from './useMembershipChange.js';
 
 /** Holds the Pairing screen's fields and submits them as the action `solo`, `create` or `join`. */
-export function usePairingForm({ initialMode, onStartedSolo }) {
+export function usePairingForm(initialMode) {
   const { t } = useTranslation('pairing');
   const { displayName, createCouple, joinCouple } = useAccount();
   const { profile } = useCouple();
   const today = useToday();
-  const showDialog = useShowDialog();
   const [latestAction, setLatestAction] = useState(null);
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(inviteFormSchema),
@@ -29,17 +26,11 @@ export function usePairingForm({ initialMode, onStartedSolo }) {
   });
 
   const { runChange, isRunning, failureReason, clearFailure } = useMembershipChange(
-    async (action, { mode, ...request }) => {
+    (action, { mode, ...request }) => {
       setLatestAction(action);
-      if (action === 'join') {
-        await joinCouple(request);
-        showDialog(PairedDialog);
-      } else if (action === 'create') {
-        await createCouple({ ...request, shouldCreateInvite: true });
-      } else {
-        await createCouple({ ...request, shouldCreateInvite: false });
-        onStartedSolo();
-      }
+      return action === 'join'
+        ? joinCouple(request)
+        : createCouple({ ...request, shouldCreateInvite: action === 'create' });
     },
   );
 
@@ -58,6 +49,7 @@ export function usePairingForm({ initialMode, onStartedSolo }) {
     mode: useWatch({ control, name: 'mode' }),
     changeMode,
     submitAction,
+    latestAction,
     runningAction: isRunning ? latestAction : null,
     failureReason: isChoiceRequired ? null : failureReason,
     clearFailure,
