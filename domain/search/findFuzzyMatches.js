@@ -7,24 +7,25 @@ import { isRowInScopes } from './parseQuery.js';
 import { detectKeyType } from './searchKey.js';
 
 const MIN_KEY_LENGTH = 5;
-const MAX_EDIT_RATIO = 0.3;
-const TRIGRAM_LENGTH = 3;
-const MAX_ROWS_PER_FRAGMENT = 60;
+const MAX_EDIT_RATIO = 0.35;
+const SHORT_PREFIX_LENGTH = 2;
+const MAX_ROWS_PER_FRAGMENT = 50;
 const MAX_CANDIDATE_COUNT = 16;
 
 /** Returns parts of `nameKey`, of which a single typo leaves at least one intact. */
 function listFragments(nameKey) {
-  const middleOffset = Math.ceil(nameKey.length / 2);
-  return uniq([
-    KEY_BOUNDARY + nameKey.slice(0, middleOffset),
-    nameKey.slice(middleOffset),
-    // The second half is often little more than "dong", which selects too many rows.
-    KEY_BOUNDARY + nameKey.slice(0, TRIGRAM_LENGTH),
-    nameKey.slice(TRIGRAM_LENGTH),
+  // The second half is often little more than "dong", so the key is also split near its start.
+  return [Math.ceil(nameKey.length / 2), SHORT_PREFIX_LENGTH].flatMap((offset) => [
+    KEY_BOUNDARY + nameKey.slice(0, offset),
+    nameKey.slice(offset),
   ]);
 }
 
-/** Returns `{ rowIndex, text }` for the rows that share most trigrams with `nameKey`, in row order. */
+function listBigrams(text) {
+  return uniq(range(text.length - 1).map((offset) => text.slice(offset, offset + 2)));
+}
+
+/** Returns `{ rowIndex, text }` for the rows that share the most bigrams with `nameKey`. */
 function selectCandidates(source, { nameKey, scopes }) {
   const table = source.getTable(detectKeyType(nameKey));
   const rowIndexes = listFragments(nameKey).flatMap((fragment) =>
@@ -33,21 +34,22 @@ function selectCandidates(source, { nameKey, scopes }) {
       acceptRow: (rowIndex) => isRowInScopes(source, rowIndex, scopes),
     }),
   );
-  const trigrams = range(nameKey.length - TRIGRAM_LENGTH + 1).map((offset) =>
-    nameKey.slice(offset, offset + TRIGRAM_LENGTH),
-  );
+  const bigrams = listBigrams(KEY_BOUNDARY + nameKey + KEY_BOUNDARY);
 
   return uniq(rowIndexes)
     .map((rowIndex) => {
       const text = getRowText(table, rowIndex);
-      const sharedCount = trigrams.filter((trigram) => text.includes(trigram)).length;
-      return { rowIndex, text, sharedCount };
+      return {
+        rowIndex,
+        text,
+        sharedCount: bigrams.filter((bigram) => text.includes(bigram)).length,
+      };
     })
     .sort(
       (first, second) => second.sharedCount - first.sharedCount || first.rowIndex - second.rowIndex,
     )
     .slice(0, MAX_CANDIDATE_COUNT)
-    .sort((first, second) => first.rowIndex - second.rowIndex);
+    .map(({ rowIndex, text }) => ({ rowIndex, text: text.trim() }));
 }
 
 /** Returns `{ source, rowIndex, text, rank }` for the rows within `maxEditCount` edits of `term`. */

@@ -24,7 +24,7 @@ export function buildKeyTable(rowTexts, convertText) {
 }
 
 export function getRowText({ text, rowEndOffsets }, rowIndex) {
-  return text.slice(rowEndOffsets[rowIndex - 1] ?? 0, rowEndOffsets[rowIndex]).trim();
+  return text.slice(rowEndOffsets[rowIndex - 1] ?? 0, rowEndOffsets[rowIndex]);
 }
 
 /** Returns the indexes of the first `limit` rows that contain `needle` and pass `acceptRow`. */

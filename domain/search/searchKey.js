@@ -1,6 +1,7 @@
 // A search key spells Hangul as its keystrokes, so that every stage of composing a name (연, 연ㄴ,
 // 연나, or 섬 on the way to 서면) is a prefix of the name's key.
 
+const VOWELS = 'ㅏㅐㅑㅒㅓㅔㅕㅖㅗㅘㅙㅚㅛㅜㅝㅞㅟㅠㅡㅢㅣ';
 const FIRST_FINAL_CONSONANT_CODE = 0x11a8;
 // In Unicode order from FIRST_FINAL_CONSONANT_CODE.
 const FINAL_CONSONANT_KEYSTROKES =
@@ -18,38 +19,53 @@ const COMPOUND_JAMO_KEYSTROKES = {
   ㅄ: 'ㅂㅅ',
 };
 
-const KEYSTROKES_BY_JAMO = new Map(
-  [
-    ...FINAL_CONSONANT_KEYSTROKES.split(' ').map((keystrokes, index) => [
-      String.fromCharCode(FIRST_FINAL_CONSONANT_CODE + index),
-      keystrokes,
-    ]),
-    ...Object.entries(COMPOUND_JAMO_KEYSTROKES),
-  ].map((pair) => pair.map((jamo) => jamo.normalize('NFKD'))),
+const FINAL_CONSONANT_REPLACEMENTS = FINAL_CONSONANT_KEYSTROKES.split(' ').map(
+  (keystrokes, index) => [String.fromCharCode(FIRST_FINAL_CONSONANT_CODE + index), keystrokes],
 );
-const RESPELLED_JAMO_PATTERN = new RegExp(`[${[...KEYSTROKES_BY_JAMO.keys()].join('')}]`, 'g');
 
-// Spaces, punctuation, diacritics, and the vowel dots that a Cheonjiin keypad shows mid-syllable.
+/**
+ * Returns a function that applies each `[jamo, replacement]` to decomposed text. On Hermes, a pass
+ * per jamo is faster than one regular expression, which pays for every match.
+ */
+function createJamoReplacer(pairs) {
+  const replacements = pairs.map(([jamo, replacement]) => ({
+    jamo: jamo.normalize('NFKD'),
+    replacement: replacement.normalize('NFKD'),
+  }));
+  const applyReplacement = (text, { jamo, replacement }) => text.replaceAll(jamo, replacement);
+  return (text) => (JAMO_PATTERN.test(text) ? replacements.reduce(applyReplacement, text) : text);
+}
+
+const splitJamo = createJamoReplacer([
+  ...FINAL_CONSONANT_REPLACEMENTS,
+  ...Object.entries(COMPOUND_JAMO_KEYSTROKES),
+]);
+const removeVowelsAndFinals = createJamoReplacer(
+  [...VOWELS, ...FINAL_CONSONANT_REPLACEMENTS.map(([jamo]) => jamo)].map((jamo) => [jamo, '']),
+);
+
+// Punctuation, diacritics, and the vowel dots that a Cheonjiin keypad shows mid-syllable.
 const IGNORED_CHARACTERS_PATTERN =
-  /[ -/:-@[-`{-\u00bf\u0300-\u036f\u119e\u11a2\u2000-\u206f\u3000-\u303f]+/g;
-const VOWELS_AND_FINALS_PATTERN = /[\u1161-\u11c2]+/g;
+  /[!-/:-@[-`{-\u00bf\u0300-\u036f\u119e\u11a2\u2000-\u206f\u3000-\u303f]+/g;
 const INITIALS_ONLY_PATTERN = /^[\u1100-\u1112][\u1100-\u1112\d]*$/;
 const JAMO_PATTERN = /[\u1100-\u11c2]/;
 
 function decomposeText(text) {
-  return text.normalize('NFKD').toLowerCase().replace(IGNORED_CHARACTERS_PATTERN, '');
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replaceAll(' ', '')
+    .replace(IGNORED_CHARACTERS_PATTERN, '');
 }
 
 /** Converts many names in one call: the tabs and line feeds that separate them are kept. */
 export function toKeystrokes(text) {
-  return decomposeText(text).replace(RESPELLED_JAMO_PATTERN, (jamo) =>
-    KEYSTROKES_BY_JAMO.get(jamo),
-  );
+  return splitJamo(decomposeText(text));
 }
 
 /** Like toKeystrokes, but reduces each Hangul syllable to its initial consonant. */
 export function toInitials(text) {
-  return decomposeText(text).replace(VOWELS_AND_FINALS_PATTERN, '');
+  return removeVowelsAndFinals(decomposeText(text));
 }
 
 /**

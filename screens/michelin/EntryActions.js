@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/base/Button.js';
 import { DirectionsSheet } from '../../components/places/DirectionsSheet.js';
 import { SPACING } from '../../constants/theme.js';
+import { isEntryVisited } from '../../domain/michelin/entryVenues.js';
 import { useAddEntryWish } from '../../hooks/useMichelin.js';
 
-export function EntryActions({ entry, canAddWish }) {
+/** `venue` is the couple's venue for `entry`, if any. */
+export function EntryActions({ entry, venue }) {
   const { t } = useTranslation('michelin');
   const [isDirectionsOpen, setIsDirectionsOpen] = useState(false);
   const addEntryWish = useAddEntryWish();
@@ -14,11 +16,12 @@ export function EntryActions({ entry, canAddWish }) {
 
   return (
     <View style={styles.row}>
-      {canAddWish && (
+      {!isEntryVisited(venue) && (
         <Button
           {...buttonProps}
-          icon="bookmark-outline"
-          label={t('wish.add')}
+          icon={venue ? 'bookmark' : 'bookmark-outline'}
+          label={t(venue ? 'wish.listed' : 'wish.add')}
+          disabled={Boolean(venue)}
           onPress={() => addEntryWish(entry)}
         />
       )}

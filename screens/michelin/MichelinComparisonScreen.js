@@ -1,6 +1,5 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/base/Button.js';
 import { Card } from '../../components/base/Card.js';
 import { IconTile } from '../../components/base/IconTile.js';
 import { Header } from '../../components/layout/Header.js';
@@ -22,7 +21,6 @@ import { DistinctionProgressCard } from './DistinctionProgressCard.js';
 import { PlaceListCard } from './PlaceListCard.js';
 
 const MAX_DISAGREEMENT_COUNT = 5;
-const FAVORITES_PAGE_SIZE = 10;
 
 function EmptySection({ icon, title, message }) {
   return (
@@ -51,12 +49,9 @@ function Disagreements({ entryVenues }) {
 
 function UnlistedFavorites({ venues }) {
   const { t } = useTranslation('michelin', { keyPrefix: 'comparison.favorites' });
-  const [shownCount, setShownCount] = useState(FAVORITES_PAGE_SIZE);
   const favorites = useMemo(() => listUnlistedFavorites(venues), [venues]);
   // The newest visit can be unrated, in which case the venue's rating is an earlier visit's.
-  const places = favorites
-    .slice(0, shownCount)
-    .map(({ place, stars, grade }) => ({ ...place, stars, grade }));
+  const places = favorites.map(({ place, stars, grade }) => ({ ...place, stars, grade }));
 
   return (
     <>
@@ -65,14 +60,6 @@ function UnlistedFavorites({ venues }) {
         <PlaceListCard places={places} />
       ) : (
         <EmptySection icon="diamond" title={t('emptyTitle')} message={t('emptyMessage')} />
-      )}
-      {favorites.length > shownCount && (
-        <Button
-          variant="secondary"
-          isCompact
-          label={t('showMore')}
-          onPress={() => setShownCount(shownCount + FAVORITES_PAGE_SIZE)}
-        />
       )}
     </>
   );

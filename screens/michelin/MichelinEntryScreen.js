@@ -15,6 +15,7 @@ import { getLocalizedCuisine, getSecondaryName } from '../../domain/michelin/ent
 import { isEntryVisited } from '../../domain/michelin/entryVenues.js';
 import { copyEntryFields } from '../../domain/michelin/entryWishes.js';
 import { findMichelinEntry } from '../../domain/michelin/michelinEntries.js';
+import { listVenueRecords } from '../../domain/places/placeList.js';
 import { useEntryVenues } from '../../hooks/useMichelin.js';
 import { EntryActions } from './EntryActions.js';
 import { EntryMapCard } from './EntryMapCard.js';
@@ -77,18 +78,12 @@ export function MichelinEntryScreen({ navigation, route }) {
     >
       <ScrollContent>
         <VerdictCard entry={entry} venue={venue} />
-        <EntryActions entry={entry} canAddWish={!venue} />
+        <EntryActions entry={entry} venue={venue} />
         <EntryMapCard entry={entry} />
-        {venue?.wish && (
+        {venue && (
           <>
-            <SectionHeader title={t('wish.listed')} />
-            <PlaceListCard places={[venue.wish]} />
-          </>
-        )}
-        {isVisited && (
-          <>
-            <SectionHeader title={t('entry.visits')} />
-            <PlaceListCard places={venue.visits} />
+            <SectionHeader title={t(isVisited ? 'entry.visits' : 'entry.plan')} />
+            <PlaceListCard places={listVenueRecords(venue)} />
           </>
         )}
       </ScrollContent>

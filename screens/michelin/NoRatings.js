@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/base/Badge.js';
 import { Card } from '../../components/base/Card.js';
+import { IconTile } from '../../components/base/IconTile.js';
 import { EmptyState } from '../../components/layout/EmptyState.js';
 import { ListRow } from '../../components/layout/ListRow.js';
 import { Skeleton } from '../../components/layout/Skeleton.js';
@@ -24,7 +25,6 @@ function UnratedVisitRow({ place }) {
 
   return (
     <ListRow
-      aria-label={t('ours.empty.ratePlace', { name: place.name })}
       leading={<CategoryTile category={place.category} size={40} />}
       title={place.name}
       subtitle={formatPlaceSummary(place)}
@@ -48,7 +48,12 @@ function RatingInvitation() {
   return (
     <>
       <EmptyState
-        illustration={<StarRating stars={MAX_STARS} size={34} />}
+        illustration={
+          <View aria-hidden style={styles.illustration}>
+            <IconTile icon="trophy" color="star" size={80} />
+            <StarRating stars={MAX_STARS} size={24} />
+          </View>
+        }
         title={t('ours.empty.title')}
         message={t(hasVisits ? 'ours.empty.withVisits' : 'ours.empty.withoutVisits')}
         action={hasVisits ? undefined : addAction}
@@ -73,5 +78,6 @@ export function NoRatings() {
 
 const styles = StyleSheet.create({
   container: { paddingTop: SPACING.md },
+  illustration: { alignItems: 'center', gap: SPACING.md },
   badge: { alignSelf: 'center' },
 });

@@ -7,29 +7,36 @@ import { SPACING } from '../../constants/theme.js';
 import { rankVenues } from '../../domain/michelin/rankVenues.js';
 import { matchesFilters, NO_FILTERS } from '../../domain/places/filterPlaces.js';
 import { useVenues } from '../../hooks/useRecords.js';
+import { useScrollReset } from '../../hooks/useScrollReset.js';
+import { NoMatches } from '../places/NoMatches.js';
 import { PlaceFilterChips } from '../places/PlaceFilterChips.js';
 import { PlacesHeader } from '../places/PlacesHeader.js';
-import { NoMatches } from './NoMatches.js';
 import { NoRatings } from './NoRatings.js';
 import { RankedVenueCard } from './RankedVenueCard.js';
 import { TopTenSheet } from './TopTenSheet.js';
 import { TopVenueCard } from './TopVenueCard.js';
 
+const FIRST_ROW_RANK = 2;
+
 const getVenueId = (venue) => venue.venueId;
-const getRowType = (_venue, index) => (index === 0 ? 'top' : 'ranked');
 
 function renderVenue({ item: venue, index }) {
-  return index === 0 ? (
-    <TopVenueCard venue={venue} />
-  ) : (
-    <RankedVenueCard venue={venue} rank={index + 1} />
-  );
+  return <RankedVenueCard venue={venue} rank={FIRST_ROW_RANK + index} />;
+}
+
+/** The number one is a header, since FlashList keeps a stale cell when a row changes its type. */
+function RankingHeader({ topVenue, hasRatings, onClearFilters }) {
+  if (topVenue) {
+    return <TopVenueCard venue={topVenue} />;
+  }
+  return hasRatings ? <NoMatches onClearFilters={onClearFilters} /> : <NoRatings />;
 }
 
 export function OurMichelinSegment({ segment, onSegmentChange }) {
   const { t } = useTranslation('michelin');
   const [filters, setFilters] = useState(NO_FILTERS);
   const [isSharing, setIsSharing] = useState(false);
+  const listRef = useScrollReset(filters);
   const venues = useVenues();
   const rankedVenues = useMemo(() => rankVenues(venues), [venues]);
   const shownVenues = useMemo(
@@ -61,15 +68,17 @@ export function OurMichelinSegment({ segment, onSegmentChange }) {
     >
       {hasRatings && <PlaceFilterChips filters={filters} onChange={setFilters} />}
       <ListContent
-        // A new filter starts at the top of its ranking.
-        key={JSON.stringify(filters)}
-        data={shownVenues}
+        ref={listRef}
+        data={shownVenues.slice(1)}
         keyExtractor={getVenueId}
-        getItemType={getRowType}
         renderItem={renderVenue}
         contentContainerStyle={styles.list}
-        ListEmptyComponent={
-          hasRatings ? <NoMatches onClearFilters={() => setFilters(NO_FILTERS)} /> : <NoRatings />
+        ListHeaderComponent={
+          <RankingHeader
+            topVenue={shownVenues[0]}
+            hasRatings={hasRatings}
+            onClearFilters={() => setFilters(NO_FILTERS)}
+          />
         }
       />
       {isSharing && (

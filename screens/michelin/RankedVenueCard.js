@@ -11,26 +11,27 @@ import { StarRating } from '../../components/places/StarRating.js';
 import { RecordSyncStatus } from '../../components/sync/RecordSyncStatus.js';
 import { SPACING } from '../../constants/theme.js';
 import { findMichelinEntry } from '../../domain/michelin/michelinEntries.js';
+import { useFormatDate } from '../../hooks/useFormatDate.js';
 import { useFormatPlace } from '../../hooks/useFormatPlace.js';
 
 // Below this window width, relative to the font scale, stars beside the name would truncate it.
 const MIN_INLINE_STARS_WIDTH = 360;
+const NO_BREAK_SPACE = '\u00a0';
 
 export const RankedVenueCard = memo(function RankedVenueCard({ venue, rank }) {
   const { place, visits, stars, grade, michelinId } = venue;
   const { t } = useTranslation('michelin');
   const navigation = useNavigation();
   const { formatPlaceSummary } = useFormatPlace();
+  const formatDate = useFormatDate();
   const { width, fontScale } = useWindowDimensions();
   const hasInlineStars = width / fontScale >= MIN_INLINE_STARS_WIDTH;
   const entry = findMichelinEntry(michelinId);
-  const summary =
+  const visitLabel =
     visits.length > 1
-      ? t('ours.revisited', {
-          area: formatPlaceSummary({ dongCode: place.dongCode }),
-          count: visits.length,
-        })
-      : formatPlaceSummary(place);
+      ? t('ours.visitCount', { count: visits.length })
+      : formatDate(place.visitedAt);
+  const areaLabel = formatPlaceSummary({ dongCode: place.dongCode });
 
   return (
     <Card style={styles.card}>
@@ -51,7 +52,7 @@ export const RankedVenueCard = memo(function RankedVenueCard({ venue, rank }) {
             )}
           </View>
           <Text variant="caption" color="muted" numberOfLines={2}>
-            {summary}
+            {areaLabel} · {visitLabel.replaceAll(' ', NO_BREAK_SPACE)}
           </Text>
           {!hasInlineStars && <StarRating stars={stars} size={13} />}
         </View>

@@ -1,5 +1,7 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ListContent } from '../../components/layout/ListContent.js';
 import { Screen } from '../../components/layout/Screen.js';
 import {
   countActiveFilters,
@@ -9,12 +11,13 @@ import {
 } from '../../domain/michelin/filterEntries.js';
 import { GUIDE_YEAR } from '../../domain/michelin/michelinEntries.js';
 import { useEntryVenues } from '../../hooks/useMichelin.js';
+import { useScrollReset } from '../../hooks/useScrollReset.js';
+import { NoMatches } from '../places/NoMatches.js';
 import { PlacesHeader } from '../places/PlacesHeader.js';
+import { EntryCard } from './EntryCard.js';
 import { EntryFilterChips } from './EntryFilterChips.js';
-import { EntryList } from './EntryList.js';
 import { EntrySortNotice, EntrySortSheet, useEntrySort } from './EntrySort.js';
 import { GuideProgress } from './GuideProgress.js';
-import { NoMatches } from './NoMatches.js';
 
 export function RealMichelinSegment({ segment, onSegmentChange }) {
   const { t } = useTranslation('michelin');
@@ -29,6 +32,7 @@ export function RealMichelinSegment({ segment, onSegmentChange }) {
     return sort.origin ? sortEntriesByDistance(matchingEntries, sort.origin) : matchingEntries;
   }, [filters, query, entryVenues, sort.origin]);
   const clearFilters = () => setFilters(NO_ENTRY_FILTERS);
+  const listRef = useScrollReset([filters, query, sort.origin]);
 
   return (
     <Screen
@@ -47,17 +51,27 @@ export function RealMichelinSegment({ segment, onSegmentChange }) {
     >
       <EntryFilterChips filters={filters} matchCount={entries.length} onChange={setFilters} />
       <EntrySortNotice sort={sort} />
-      <EntryList
-        entries={entries}
-        entryVenues={entryVenues}
-        origin={sort.origin}
-        scrollResetKey={JSON.stringify([filters, query, sort.origin])}
+      <ListContent
+        ref={listRef}
+        data={entries}
+        keyExtractor={(entry) => entry.id}
+        renderItem={({ item: entry }) => (
+          <EntryCard entry={entry} venue={entryVenues.get(entry.id)} origin={sort.origin} />
+        )}
+        contentContainerStyle={styles.list}
         ListHeaderComponent={<GuideProgress entryVenues={entryVenues} />}
         ListEmptyComponent={
-          <NoMatches onClearFilters={countActiveFilters(filters) > 0 ? clearFilters : undefined} />
+          <NoMatches
+            queryHint={t('guide.noMatches')}
+            onClearFilters={countActiveFilters(filters) > 0 ? clearFilters : undefined}
+          />
         }
       />
       {isSortOpen && <EntrySortSheet sort={sort} onClose={() => setIsSortOpen(false)} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { paddingTop: 0 },
+});

@@ -11,6 +11,16 @@ import { buildKeyTable, KEY_BOUNDARY } from '../../domain/search/keyTable.js';
 import { toInitials, toKeystrokes, toSearchKey } from '../../domain/search/searchKey.js';
 import { listDistrictNameVariants, listNameVariants, listScopeNames } from './searchNames.js';
 
+/** Puts the dongs that a query most likely means first: those with aliases, then 당산동 before 당산동1가. */
+function rankDongs() {
+  const aliasCounts = countBy(aliases, ({ dongCode }) => dongCode);
+  const dongs = listDongCodes().map((code) => getArea(code));
+  return sortBy(dongs, [
+    ({ code }) => -(aliasCounts[code] ?? 0),
+    ({ nameKo }) => /\d/.test(nameKo),
+  ]);
+}
+
 /** Returns `{ row, namesKo, namesEn }` for each location, in the order that breaks ranking ties. */
 function listDocuments() {
   const [stations, dateDistricts] = partition(
@@ -24,14 +34,8 @@ function listDocuments() {
     row: code,
     ...listDistrictNameVariants(getArea(code)),
   }));
-  // The more aliases a dong has, the more likely it is the one that a short query means.
-  const aliasCounts = countBy(aliases, ({ dongCode }) => dongCode);
-  const dongs = sortBy(
-    listDongCodes().map((code) => getArea(code)),
-    [({ code }) => -(aliasCounts[code] ?? 0)],
-  );
   const [seoulDongs, otherDongs] = partition(
-    dongs.map((dong) => ({ row: dong.code, ...listNameVariants(dong) })),
+    rankDongs().map((dong) => ({ row: dong.code, ...listNameVariants(dong) })),
     ({ row }) => getArea(row).isSeoul,
   );
   const michelinEntries = MICHELIN_ENTRIES.map((entry) => ({
