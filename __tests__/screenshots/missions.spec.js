@@ -39,6 +39,11 @@ test('missions of the sample couple', async ({ openPhone, captureScreen, t }) =>
   await pressButton('actions.back');
   await getButton(t('missions:sections.completed')).click();
   await captureScreen(page, 'missions-detail-completed');
+
+  await pressButton('actions.back');
+  await pressButton('actions.back');
+  await getButton('Watch 5 sunsets').evaluate((row) => row.scrollIntoView({ block: 'center' }));
+  await captureScreen(page, 'missions-summary');
 });
 
 test('missions of a new user', async ({ openPhone, captureScreen, t }) => {

@@ -5,7 +5,7 @@ import { createSampleCouple, test } from './fixtures.js';
 const CHEONGDAM_CODE = '11680104';
 const GAGOK_CODE = '43800320';
 
-/** Spins with the random number that selects `dongCode`, or one of its neighbours in the list. */
+/** Spins with the random number that selects `dongCode` from the whole country. */
 async function spinTo(page, t, dongCode) {
   const randomNumber = (listDongCodes().indexOf(dongCode) + 0.5) / listDongCodes().length;
   await page

@@ -32,7 +32,7 @@ export function MissionFormScreen({ route }) {
   const latestMission = useRecord('missions', route.params?.missionId);
   const [editedMission] = useState(latestMission);
 
-  const { control, formState, handleSubmit, setValue } = useForm({
+  const { control, formState, handleSubmit, setValue, trigger } = useForm({
     resolver: zodResolver(missionFormSchema),
     defaultValues: buildMissionFormValues(editedMission, useToday()),
   });
@@ -60,7 +60,7 @@ export function MissionFormScreen({ route }) {
       <ScrollContent>
         {editedMission && !latestMission && <Notice message={t('form.deletedMeanwhile')} />}
         <MissionGoalFields control={control} setValue={setValue} />
-        <MissionPeriodFields control={control} />
+        <MissionPeriodFields control={control} trigger={trigger} />
       </ScrollContent>
     </Screen>
   );

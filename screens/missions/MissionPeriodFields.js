@@ -9,18 +9,19 @@ import { SPACING } from '../../constants/theme.js';
 import { useToday } from '../../contexts/TodayContext.js';
 import { getCalendarPeriod, isSamePeriod, PERIOD_UNITS } from '../../domain/missionPeriods.js';
 
-export function MissionPeriodFields({ control }) {
+export function MissionPeriodFields({ control, trigger }) {
   const { t } = useTranslation('missions');
   const today = useToday();
-  // The order of the dates is reported on periodEnd, so a new start revalidates that field.
-  const start = useController({ control, name: 'periodStart', rules: { deps: 'periodEnd' } });
+  const start = useController({ control, name: 'periodStart' });
   const end = useController({ control, name: 'periodEnd' });
   const period = { periodStart: start.field.value, periodEnd: end.field.value };
 
-  function selectUnit(unit) {
-    const { periodStart, periodEnd } = getCalendarPeriod(unit, today);
-    end.field.onChange(periodEnd);
+  function changePeriod(changes) {
+    const { periodStart, periodEnd } = { ...period, ...changes };
     start.field.onChange(periodStart);
+    end.field.onChange(periodEnd);
+    // By the time of submission, this card and its error may be scrolled out of view.
+    trigger('periodEnd');
   }
 
   return (
@@ -35,7 +36,7 @@ export function MissionPeriodFields({ control }) {
             role="radio"
             label={t(`units.${unit}`)}
             isSelected={isSamePeriod(period, getCalendarPeriod(unit, today))}
-            onPress={() => selectUnit(unit)}
+            onPress={() => changePeriod(getCalendarPeriod(unit, today))}
             style={styles.unit}
           />
         ))}
@@ -44,13 +45,13 @@ export function MissionPeriodFields({ control }) {
         label={t('form.periodStart')}
         value={period.periodStart}
         error={start.fieldState.error}
-        onChange={start.field.onChange}
+        onChange={(periodStart) => changePeriod({ periodStart })}
       />
       <DateField
         label={t('form.periodEnd')}
         value={period.periodEnd}
         error={end.fieldState.error}
-        onChange={end.field.onChange}
+        onChange={(periodEnd) => changePeriod({ periodEnd })}
       />
     </Card>
   );

@@ -9,10 +9,12 @@ import { SEGMENT_COUNT, SEGMENT_DEGREES } from '../../domain/rouletteWheel.js';
 // Lengths are in viewBox units, with the origin at the wheel's centre.
 const RIM_RADIUS = 160;
 const SEGMENT_RADIUS = 150;
-const LABEL_END_RADIUS = 138;
+const LABEL_END_RADIUS = 137;
 const MAX_LABEL_WIDTH = 102;
-const MAX_FONT_SIZES = { en: 13, ko: 15 };
-const LATIN_LETTER_WIDTH_EM = 0.62;
+const LABEL_METRICS = {
+  en: { maxFontSize: 13, letterWidthEm: 0.62 },
+  ko: { maxFontSize: 18, letterWidthEm: 0.95 },
+};
 
 const VIEW_BOX = `${-RIM_RADIUS} ${-RIM_RADIUS} ${2 * RIM_RADIUS} ${2 * RIM_RADIUS}`;
 const EDGE_X = SEGMENT_RADIUS * Math.cos(Math.PI / SEGMENT_COUNT);
@@ -25,8 +27,8 @@ function Segment({ dongCode, index }) {
   const language = useLanguage();
   const { fill, text } = WHEEL_COLORS[index % WHEEL_COLORS.length];
   const name = formatAreaName(dongCode, language);
-  const fittingFontSize = MAX_LABEL_WIDTH / (name.length * LATIN_LETTER_WIDTH_EM);
-  const fontSize = Math.min(MAX_FONT_SIZES[language], fittingFontSize);
+  const { maxFontSize, letterWidthEm } = LABEL_METRICS[language];
+  const fontSize = Math.min(maxFontSize, MAX_LABEL_WIDTH / (name.length * letterWidthEm));
 
   return (
     <G transform={`rotate(${index * SEGMENT_DEGREES - 90})`}>

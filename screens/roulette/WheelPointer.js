@@ -13,6 +13,7 @@ import { SEGMENT_DEGREES } from '../../domain/rouletteWheel.js';
 import { useHaptics } from '../../hooks/useHaptics.js';
 
 const SIZE = 34;
+const WHEEL_OVERLAP = 15;
 const TILT_DEGREES = 22;
 const TILT_TIMING = { duration: 30 };
 const RETURN_TIMING = { duration: 140 };
@@ -51,5 +52,5 @@ export function WheelPointer({ rotation }) {
 }
 
 const styles = StyleSheet.create({
-  pointer: { position: 'absolute', top: -SIZE / 2, transformOrigin: 'top' },
+  pointer: { position: 'absolute', top: WHEEL_OVERLAP - SIZE, transformOrigin: 'top' },
 });
