@@ -150,7 +150,7 @@ describe('camera', () => {
 
   test('a search result is shown again when Android has recreated the native map', async () => {
     const { adapters } = await renderMap([createPlace(haeundae)]);
-    await pressControl('Place, station or dong');
+    await pressControl(/Search the map/);
     await enterText('Place, station or dong', 'Rooftop');
     await pressControl(/Rooftop/);
     adapters.maps.animateToRegion.mockClear();
@@ -178,6 +178,16 @@ describe('camera', () => {
     await pressControl('My location');
 
     expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+  });
+
+  test('a pressed pin moves clear of its card', async () => {
+    const { adapters } = await renderMap([createPlace()]);
+    const center = { ...yeonnam, lat: yeonnam.lat + 0.004 };
+    await moveMap(center, 0.01);
+
+    await pressMarker(PLACE_NAME);
+
+    expect(getCameraRegion(adapters).latitude).toBeLessThan(center.lat);
   });
 
   test('a cluster zooms in on its pins', async () => {

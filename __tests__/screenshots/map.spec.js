@@ -10,7 +10,7 @@ function getButton(page, name) {
 }
 
 async function showSearchResult(page, t, query, resultName) {
-  await getButton(page, t('map:search.prompt')).click();
+  await getButton(page, t('map:search.title')).click();
   await page.getByRole('searchbox').fill(query);
   await getButton(page, resultName).click();
   await page.waitForTimeout(CAMERA_DELAY_MS);
@@ -45,7 +45,7 @@ test('map', async ({ openPhone, captureScreen, t }) => {
   await showSearchResult(page, t, 'Toc Toc', /Toc Toc|톡톡/);
   await captureScreen(page, 'map-pin-michelin');
 
-  await getButton(page, t('map:search.prompt')).click();
+  await getButton(page, t('map:search.title')).click();
   await page.getByRole('searchbox').fill('홍대');
   await captureScreen(page, 'map-search');
   await getButton(page, /Hongdae|홍대/).click();
@@ -62,6 +62,9 @@ test('map', async ({ openPhone, captureScreen, t }) => {
   await page.getByRole('button', { name: t('placeForm:save.add'), exact: true }).click();
   await getButton(page, t('territory:showOnMap')).waitFor();
   await captureScreen(page, 'map-claim');
+
+  await getButton(page, t('actions.share')).click();
+  await captureScreen(page, 'map-claim-share');
 });
 
 test('places at one spot', async ({ openPhone, captureScreen, t }) => {
@@ -77,6 +80,7 @@ test('places at one spot', async ({ openPhone, captureScreen, t }) => {
   await captureScreen(page, 'map-same-spot');
 
   await getButton(page, wish.name).click();
+  await page.waitForTimeout(CAMERA_DELAY_MS);
   await captureScreen(page, 'map-pin-wish');
 });
 

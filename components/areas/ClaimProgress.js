@@ -34,6 +34,6 @@ export function ClaimBar({ label, progress }) {
 const styles = StyleSheet.create({
   // A nested lineHeight would apply to the whole line on Android and clip the larger number.
   total: { lineHeight: undefined, letterSpacing: 0 },
-  barRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  barRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   bar: { flex: 1 },
 });

@@ -11,6 +11,7 @@ export function Dialog({ illustration, title, message, actions, onClose, childre
     <ModalLayer label={title} onClose={onClose} style={styles.layer}>
       <View style={styles.card}>
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}

@@ -60,6 +60,7 @@ function SheetPanel({ title, subtitle, footer, onClose, children }) {
         </View>
       </GestureDetector>
       <ScrollView
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
         contentContainerStyle={styles.content}

@@ -1,4 +1,5 @@
 import { clamp } from 'es-toolkit/math';
+import { getLongitudeScale } from '../../utils/geometry.js';
 import { convertBoundsToRegion, convertRegionToBounds } from '../../utils/mapRegion.js';
 import { getLayerBounds } from '../claims.js';
 
@@ -9,6 +10,8 @@ export const MAX_ZOOM = 18;
 // is larger because Google's region excludes the strips that `mapPadding` reserves.
 const OVERSCAN = { horizontal: 1.5, vertical: 2.5 };
 const LAYER_MARGIN_SCALE = 1.04;
+// The height of a pin's card, with room for the pin above it.
+const CARD_CLEARANCE_POINTS = 250;
 
 /** Returns the degrees of longitude that one tile spans at `zoom`. */
 export function getTileSpanDegrees(zoom) {
@@ -31,4 +34,11 @@ export function computeViewport(region, width) {
 /** Returns the map region that shows all of the `seoul` or `korea` layer. */
 export function getLayerRegion(layer) {
   return convertBoundsToRegion(getLayerBounds(layer), LAYER_MARGIN_SCALE);
+}
+
+/** Returns `region` panned until a card no longer covers `lat`, or null if none would. */
+export function findRegionAboveCard({ lat }, { region, width }) {
+  const degreesPerPoint = (region.longitudeDelta / width) * getLongitudeScale(lat);
+  const cardTopLat = convertRegionToBounds(region).south + CARD_CLEARANCE_POINTS * degreesPerPoint;
+  return lat < cardTopLat ? { ...region, latitude: region.latitude - (cardTopLat - lat) } : null;
 }

@@ -28,14 +28,14 @@ function MichelinToggle() {
 }
 
 /** The buttons along the bottom of the map, shown while nothing is selected. */
-export function MapControls({ isLocating, onLocate }) {
+export function MapControls({ hasNotice, isLocating, onLocate }) {
   const { t } = useTranslation('map');
   const navigation = useNavigation();
 
   return (
     <View style={styles.controls}>
       <View style={[styles.column, styles.leadingColumn]}>
-        <FirstPlaceHint />
+        {!hasNotice && <FirstPlaceHint />}
         <FloatingPill onPress={() => navigation.navigate('Roulette')}>
           <Icon name="dice" color="accent" />
           <Text variant="bodyStrong">{t('whereNext')}</Text>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../components/base/Icon.js';
 import { Text } from '../../components/base/Text.js';
@@ -16,6 +16,8 @@ import { FloatingPill } from './FloatingPill.js';
 
 /** The height below the status bar that the header covers at the default font size. */
 export const MAP_HEADER_HEIGHT = 160;
+
+const MIN_PROMPT_WINDOW_WIDTH = 375;
 
 /** The native map is light in both themes, so the status bar needs the theme's own background. */
 function StatusBarScrim({ height }) {
@@ -36,19 +38,21 @@ export function MapHeader({ layer, onLayerChange }) {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const { shortLabel } = useDayCount();
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForPrompt = width / fontScale >= MIN_PROMPT_WINDOW_WIDTH;
 
   return (
     <View style={[styles.header, { paddingTop: top + SPACING.sm }]}>
       <StatusBarScrim height={2 * top} />
       <View style={styles.row}>
         <FloatingPill
-          accessibilityHint={t('search.title')}
+          aria-label={`${t('search.title')}: ${t('search.prompt')}`}
           onPress={() => navigation.navigate('MapSearch')}
           style={styles.flexible}
         >
           <Icon name="search" color="muted" />
           <Text color="muted" numberOfLines={1} style={styles.flexible}>
-            {t('search.prompt')}
+            {t(hasRoomForPrompt ? 'search.prompt' : 'common:actions.search')}
           </Text>
         </FloatingPill>
         <FloatingPill onPress={() => navigation.navigate('Together')} style={styles.dayChip}>

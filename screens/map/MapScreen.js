@@ -23,7 +23,7 @@ import { useMyLocation } from './useMyLocation.js';
 export function MapScreen() {
   const paddingBottom = useBottomInset() + SPACING.lg;
   const [layer, setLayer] = usePreference('mapLayer');
-  const { viewport, moveCamera, cameraProps } = useMapCamera(layer);
+  const { viewport, moveCamera, revealAboveCard, cameraProps } = useMapCamera(layer);
   const [selection, setTarget] = useMapSelection(moveCamera);
   const { showMyLocation, isLocating, hasLocated, problem, clearProblem } =
     useMyLocation(moveCamera);
@@ -50,6 +50,7 @@ export function MapScreen() {
   function selectPin(pin) {
     clearProblem();
     setTarget(getPinTarget(pin));
+    revealAboveCard(pin);
   }
 
   function expandCluster(pins) {
@@ -81,7 +82,13 @@ export function MapScreen() {
       <MapHeader layer={layer} onLayerChange={changeLayer} />
       <View style={[styles.footer, { paddingBottom }]}>
         <LocationProblemNotice problem={problem} onRetry={showMyLocation} />
-        {!selection && <MapControls isLocating={isLocating} onLocate={showMyLocation} />}
+        {!selection && (
+          <MapControls
+            hasNotice={problem !== null}
+            isLocating={isLocating}
+            onLocate={showMyLocation}
+          />
+        )}
         {selection?.pin && <PinCard key={selection.pin.id} pin={selection.pin} />}
         {selection && !selection.pin && <AreaCard {...selection} onPress={openSelectedArea} />}
       </View>

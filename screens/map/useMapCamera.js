@@ -1,11 +1,11 @@
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { computeViewport, getLayerRegion } from '../../domain/map/viewport.js';
+import { computeViewport, findRegionAboveCard, getLayerRegion } from '../../domain/map/viewport.js';
 
 const MOVE_DURATION_MS = 450;
 
-/** Returns the settled `viewport`, `moveCamera(region)` and the `cameraProps` of the MapView. */
+/** Returns the settled `viewport`, the functions that move it and the `cameraProps` of the MapView. */
 export function useMapCamera(initialLayer) {
   const { width } = useWindowDimensions();
   const durationMs = useReducedMotion() ? 0 : MOVE_DURATION_MS;
@@ -24,6 +24,13 @@ export function useMapCamera(initialLayer) {
     [durationMs],
   );
 
+  function revealAboveCard(location) {
+    const nextRegion = findRegionAboveCard(location, { region, width });
+    if (nextRegion) {
+      moveCamera(nextRegion);
+    }
+  }
+
   const cameraProps = {
     ref: mapRef,
     initialRegion,
@@ -38,5 +45,5 @@ export function useMapCamera(initialLayer) {
     },
   };
 
-  return { viewport, moveCamera, cameraProps };
+  return { viewport, moveCamera, revealAboveCard, cameraProps };
 }

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ClaimCount, formatPercent } from '../../components/areas/ClaimProgress.js';
+import { ClaimBar, ClaimCount } from '../../components/areas/ClaimProgress.js';
 import { TerritoryMap } from '../../components/areas/TerritoryMap.js';
 import { Card } from '../../components/base/Card.js';
-import { ProgressBar } from '../../components/base/ProgressBar.js';
 import { Text } from '../../components/base/Text.js';
 import { SPACING } from '../../constants/theme.js';
 import { computeProgress, listLayerAreaCodes } from '../../domain/claims.js';
@@ -33,13 +32,8 @@ export function LayerCard({ layer, claims }) {
       <Text variant="caption" color="muted">
         {label}
       </Text>
-      <View style={styles.numbers}>
-        <ClaimCount progress={progress} />
-        <Text variant="captionStrong" color="link" isTabular>
-          {formatPercent(progress.ratio)}
-        </Text>
-      </View>
-      <ProgressBar label={label} ratio={progress.ratio} />
+      <ClaimCount progress={progress} />
+      <ClaimBar label={label} progress={progress} />
     </Card>
   );
 }
@@ -47,13 +41,4 @@ export function LayerCard({ layer, claims }) {
 const styles = StyleSheet.create({
   card: { flex: 1, padding: SPACING.md },
   map: { aspectRatio: MAP_ASPECT_RATIO, marginBottom: SPACING.xs },
-  numbers: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: SPACING.xs,
-    marginBottom: 6,
-  },
 });
