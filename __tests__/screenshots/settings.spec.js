@@ -38,7 +38,7 @@ async function openSettings({ openPhone, t }, couple) {
       .getByRole('button', { name: new RegExp(`(^| )${name}( |$)`) })
       .last()
       .click();
-  await page.getByRole('tab', { name: t('tabs.Together') }).click();
+  await page.getByRole('tab', { name: t('tabs.Together'), exact: true }).click();
   await pressButton(t('settings:title'));
   return { page, pressButton };
 }
@@ -108,7 +108,7 @@ test('sync states', async ({ openPhone, captureScreen, t }) => {
 
   // A route without a response holds every upload open.
   await page.route(/Firestore\/Write/, () => {});
-  await page.getByRole('tab', { name: t('tabs.Together') }).click();
+  await page.getByRole('tab', { name: t('tabs.Together'), exact: true }).click();
   await pressButton(t('settings:title'));
   await pressButton(t('sync:recentlyDeleted.title'));
   await pressButton(EXPENSE.memo);

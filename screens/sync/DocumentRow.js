@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../components/base/IconTile.js';
 import { ListRow } from '../../components/layout/ListRow.js';
+import { COLLECTION_TILES } from '../../constants/collectionTiles.js';
 import { CATEGORY_STYLES } from '../../constants/theme.js';
 import { useLanguage } from '../../contexts/LanguageContext.js';
 import { formatAreaLabel } from '../../domain/areas/areaLabels.js';
@@ -8,12 +9,8 @@ import { useFormatDate } from '../../hooks/useFormatDate.js';
 import { useMissionLabels } from '../../hooks/useMissionLabels.js';
 import { formatKrw } from '../../utils/currency.js';
 
-const COLLECTION_TILES = {
-  expenses: { icon: 'wallet' },
-  settlements: { icon: 'swap-horizontal', color: 'success' },
-  anniversaries: { icon: 'gift', color: 'accent' },
-  missions: { icon: 'flag' },
-  spins: { icon: 'dice' },
+const DOCUMENT_TILES = {
+  ...COLLECTION_TILES,
   users: { icon: 'person' },
   couples: { icon: 'heart', color: 'accent' },
 };
@@ -45,7 +42,7 @@ export function DocumentRow({ collection, document, detail, renderTrailing }) {
   const title = useDocumentTitle(collection, document);
   const kind = t(`kinds.${collection}`);
   const tile =
-    collection === 'places' ? CATEGORY_STYLES[document.category] : COLLECTION_TILES[collection];
+    collection === 'places' ? CATEGORY_STYLES[document.category] : DOCUMENT_TILES[collection];
 
   return (
     <ListRow

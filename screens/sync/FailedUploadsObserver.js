@@ -1,24 +1,19 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useShowToast } from '../../contexts/OverlayContext.js';
-import { useAccount } from '../../contexts/SessionContext.js';
+import { AccessibilityInfo } from 'react-native';
+import { useAccountState } from '../../contexts/SessionContext.js';
 import { selectFailedCount } from '../../services/account/selectors.js';
 
-/** Announces each refusal when it happens. A Retry that fails again would otherwise look ignored. */
+/** Tells a screen reader that the failure banner has appeared, once for all mounted screens. */
 export function FailedUploadsObserver() {
   const { t } = useTranslation('sync');
-  const { store } = useAccount();
-  const showToast = useShowToast();
+  const hasFailedEntries = useAccountState((state) => selectFailedCount(state) > 0);
 
-  useEffect(
-    () =>
-      store.subscribe((state, previousState) => {
-        if (selectFailedCount(state) > selectFailedCount(previousState)) {
-          showToast({ message: t('refused'), isError: true });
-        }
-      }),
-    [store, showToast, t],
-  );
+  useEffect(() => {
+    if (hasFailedEntries) {
+      AccessibilityInfo.announceForAccessibility(t('refused'));
+    }
+  }, [hasFailedEntries, t]);
 
   return null;
 }

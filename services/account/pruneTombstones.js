@@ -1,16 +1,33 @@
 import { isPastRetention } from '../../domain/retention.js';
 
-/** Removes the deleted records that can no longer be restored. An unsent deletion stays. */
-export function pruneTombstones(database, nowMs) {
-  return database.changeEntries(() => {
-    const { documents, outbox } = database.store.getState();
-    return Object.entries(documents)
-      .flatMap(([collectionPath, documentsById]) =>
-        Array.from(documentsById.values())
-          .filter((document) => document.deleted && isPastRetention(document.updatedAt, nowMs))
-          .map(({ id }) => `${collectionPath}/${id}`),
-      )
-      .filter((path) => !outbox.has(path))
-      .map((path) => [path, null]);
-  });
+function listTombstonePaths({ documents }) {
+  return Object.entries(documents).flatMap(([collectionPath, documentsById]) =>
+    Array.from(documentsById.values())
+      .filter((document) => document.deleted)
+      .map(({ id }) => `${collectionPath}/${id}`),
+  );
+}
+
+function isExpiredTombstone(entry, nowMs) {
+  return (
+    entry?.status === 'synced' &&
+    entry.document.deleted &&
+    isPastRetention(entry.document.updatedAt, nowMs)
+  );
+}
+
+/**
+ * Removes the deleted records that can no longer be restored, among `paths` or else everywhere. An
+ * unsent deletion stays.
+ */
+export function pruneTombstones(
+  database,
+  nowMs,
+  paths = listTombstonePaths(database.store.getState()),
+) {
+  return database.changeEntries(() =>
+    paths
+      .filter((path) => isExpiredTombstone(database.getEntry(path), nowMs))
+      .map((path) => [path, null]),
+  );
 }

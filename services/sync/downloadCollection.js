@@ -1,9 +1,11 @@
+import { zip } from 'es-toolkit/array';
 import { createTransientError } from '../../api/backendErrors.js';
 import {
   advanceCursor,
   getDownloadStartMs,
   needsFullDownload,
 } from '../../domain/downloadCursor.js';
+import { pruneTombstones } from '../account/pruneTombstones.js';
 import { storeServerDocuments } from './storeServerDocuments.js';
 import { subscribeWithRetry } from './subscribeWithRetry.js';
 
@@ -11,6 +13,13 @@ import { subscribeWithRetry } from './subscribeWithRetry.js';
 export function downloadCollection({ backend, database, getNowMs, onError }, collectionPath) {
   const getCursor = () => database.store.getState().cursors.get(collectionPath);
   const buildPath = (id) => `${collectionPath}/${id}`;
+
+  async function storeRecords(records) {
+    const paths = records.map(({ id }) => buildPath(id));
+    // A backup can bring back a purged record with an updatedAt that would lose to its tombstone.
+    await pruneTombstones(database, getNowMs(), paths);
+    await storeServerDocuments(database, zip(paths, records));
+  }
 
   function listSyncedRecords() {
     const { documents, outbox } = database.store.getState();
@@ -35,10 +44,7 @@ export function downloadCollection({ backend, database, getNowMs, onError }, col
     const syncedRecords = isFullDownload ? listSyncedRecords() : [];
 
     async function storeChanges({ documents, maxSyncedAtMs }, isActive) {
-      await storeServerDocuments(
-        database,
-        documents.map((document) => [buildPath(document.id), document]),
-      );
+      await storeRecords(documents);
       if (isFullDownload) {
         await removePurgedRecords(syncedRecords, documents);
         isFullDownload = false;

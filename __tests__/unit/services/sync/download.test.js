@@ -15,6 +15,7 @@ import {
 } from '../../../support/recordFactories.js';
 import { seedFakeCouple, USER } from '../../../support/seedFakeCouple.js';
 import {
+  flushPromises,
   STALLED_LISTENERS,
   STALLED_WRITES,
   startFakePhone,
@@ -51,6 +52,19 @@ test('a change that could not be stored is downloaded again', async () => {
   await jest.advanceTimersByTimeAsync(1000);
 
   expect(phone.getRecord('places', PLACE.id)).toEqual(editedPlace);
+});
+
+test('a purged record that a backup restores replaces its newer tombstone', async () => {
+  const deletedAtMs = Date.now() - 29 * millisecondsInDay;
+  server.setDocument(PLACE_PATH, { ...PLACE, deleted: true, updatedAt: deletedAtMs });
+  const phone = await startFakePhone(server);
+  const restoredPlace = { ...PLACE, updatedAt: deletedAtMs - 1 };
+  await jest.advanceTimersByTimeAsync(2 * millisecondsInDay);
+
+  server.setDocument(PLACE_PATH, restoredPlace);
+  await flushPromises();
+
+  expect(phone.getRecord('places', PLACE.id)).toEqual(restoredPlace);
 });
 
 describe('after 30 days without a sync', () => {
