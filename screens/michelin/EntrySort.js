@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../components/base/Notice.js';
 import { OptionSheet } from '../../components/overlays/OptionSheet.js';
 import { LocationProblemNotice } from '../../components/places/LocationProblemNotice.js';
-import { SPACING } from '../../constants/theme.js';
 import { useCurrentLocation } from '../../hooks/useCurrentLocation.js';
 
 const ICONS_BY_ORDER = { distinction: 'flower', distance: 'navigate' };
@@ -58,17 +56,13 @@ export function EntrySortNotice({ sort: { order, origin, isLocating, problem, se
   if (order !== 'distance') {
     return null;
   }
-  return (
-    <View style={styles.notice}>
-      {isLocating && <Notice icon="navigate-circle" message={t('sort.locating')} />}
-      {!isLocating && origin?.isApproximate && (
-        <Notice icon="navigate-circle" message={t('sort.approximate')} />
-      )}
-      <LocationProblemNotice problem={problem} onRetry={() => selectOrder('distance')} />
-    </View>
-  );
+  if (isLocating || origin?.isApproximate) {
+    return (
+      <Notice
+        icon="navigate-circle"
+        message={t(isLocating ? 'sort.locating' : 'sort.approximate')}
+      />
+    );
+  }
+  return <LocationProblemNotice problem={problem} onRetry={() => selectOrder('distance')} />;
 }
-
-const styles = StyleSheet.create({
-  notice: { marginHorizontal: SPACING.page },
-});

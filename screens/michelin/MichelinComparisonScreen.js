@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/base/Button.js';
 import { Card } from '../../components/base/Card.js';
 import { IconTile } from '../../components/base/IconTile.js';
 import { Header } from '../../components/layout/Header.js';
@@ -12,6 +13,7 @@ import {
   listDisagreements,
   listUnlistedFavorites,
 } from '../../domain/michelin/compareWithGuide.js';
+import { countVisitedEntries } from '../../domain/michelin/entryVenues.js';
 import { GUIDE_YEAR } from '../../domain/michelin/michelinEntries.js';
 import { useEntryVenues } from '../../hooks/useMichelin.js';
 import { useVenues } from '../../hooks/useRecords.js';
@@ -65,7 +67,7 @@ function UnlistedFavorites({ venues }) {
   );
 }
 
-export function MichelinComparisonScreen() {
+export function MichelinComparisonScreen({ navigation }) {
   const { t } = useTranslation('michelin');
   const venues = useVenues();
   const entryVenues = useEntryVenues();
@@ -87,6 +89,9 @@ export function MichelinComparisonScreen() {
         ) : (
           <>
             <DistinctionProgressCard entryVenues={entryVenues} />
+            {countVisitedEntries(entryVenues) === 0 && (
+              <Button icon="flower" label={t('comparison.browse')} onPress={navigation.goBack} />
+            )}
             <Disagreements entryVenues={entryVenues} />
             <UnlistedFavorites venues={venues} />
           </>

@@ -50,7 +50,6 @@ export function RealMichelinSegment({ segment, onSegmentChange }) {
       }
     >
       <EntryFilterChips filters={filters} matchCount={entries.length} onChange={setFilters} />
-      <EntrySortNotice sort={sort} />
       <ListContent
         ref={listRef}
         data={entries}
@@ -59,7 +58,12 @@ export function RealMichelinSegment({ segment, onSegmentChange }) {
           <EntryCard entry={entry} venue={entryVenues.get(entry.id)} origin={sort.origin} />
         )}
         contentContainerStyle={styles.list}
-        ListHeaderComponent={<GuideProgress entryVenues={entryVenues} />}
+        ListHeaderComponent={
+          <>
+            <EntrySortNotice sort={sort} />
+            <GuideProgress entryVenues={entryVenues} />
+          </>
+        }
         ListEmptyComponent={
           <NoMatches
             queryHint={t('guide.noMatches')}

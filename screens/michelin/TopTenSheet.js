@@ -23,10 +23,10 @@ function PosterRow({ venue: { place, stars, michelinId }, rank }) {
         {rank}
       </Text>
       <View style={styles.body}>
-        <Text variant="captionStrong" numberOfLines={1}>
+        <Text variant="captionStrong" numberOfLines={2}>
           {place.name}
         </Text>
-        <Text variant="small" color="muted" numberOfLines={1}>
+        <Text variant="small" color="muted">
           {formatPlaceSummary({ dongCode: place.dongCode })}
         </Text>
       </View>
