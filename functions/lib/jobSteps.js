@@ -14,7 +14,15 @@ function readCollectionPage(transaction, { coupleId, collection }, job) {
   return readPage(transaction, getRecordCollection(coupleId, collection), job);
 }
 
-/** A phone may have uploaded a newer version to the target already, and that version stays. */
+/**
+ * The target can have the record already, from a phone's redirected upload or because former partners
+ * pair again. The newer version wins, except that a completed mission never reverts.
+ */
+function shouldReplaceRecord(targetRecord, record) {
+  const isRevertingMission = targetRecord.state === 'completed' && record.state !== 'completed';
+  return record.updatedAt > targetRecord.updatedAt && !isRevertingMission;
+}
+
 async function writeToTarget(transaction, snapshots, { targetCoupleId, collection }) {
   if (snapshots.length === 0) {
     return;
@@ -23,7 +31,7 @@ async function writeToTarget(transaction, snapshots, { targetCoupleId, collectio
   const targets = await transaction.getAll(...snapshots.map(({ id }) => targetRecords.doc(id)));
   targets.forEach((target, index) => {
     const record = snapshots[index].data();
-    if (!target.exists || target.get('updatedAt') < record.updatedAt) {
+    if (!target.exists || shouldReplaceRecord(target.data(), record)) {
       transaction.set(target.ref, addSyncStamp({ ...record, coupleId: targetCoupleId }));
     }
   });

@@ -20,7 +20,7 @@ export function CodeTiles({ code, isEditable, isInvalid, focusedIndex, style, ..
             index === focusedIndex && styles.focused,
           ]}
         >
-          <Text variant="title" color="link" style={styles.character}>
+          <Text variant="title" color="link" allowFontScaling={false} style={styles.character}>
             {code[index]}
           </Text>
         </View>

@@ -12,13 +12,14 @@ import { CodeTiles } from './CodeTiles.js';
 const LATIN_KEYBOARD_TYPE = Platform.select({ ios: 'ascii-capable', android: 'visible-password' });
 
 /** The form's `code`. One text input lies under the tiles, so that Paste and screen readers work. */
-export function InviteCodeField({ control, onEdit, onSubmit }) {
+export function InviteCodeField({ control, serverError, onEdit, onSubmit }) {
   const { t } = useTranslation('pairing');
   const {
     field: { ref, value: code, onChange },
-    fieldState: { error },
+    fieldState,
   } = useController({ control, name: 'code' });
   const [isFocused, setIsFocused] = useState(false);
+  const error = fieldState.error ?? serverError;
 
   function handleChangeText(text) {
     onChange(parseInviteCodeInput(text, code));

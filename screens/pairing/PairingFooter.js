@@ -29,7 +29,7 @@ export function PairingFooter({ form, isFirstRun, isWaitingForPartner, onOpenMap
         failureReason={failureReason}
         onPress={() => submitAction(mode)}
       />
-      {isFirstRun && (
+      {isFirstRun && mode === 'create' && (
         <Button
           variant="text"
           isCompact

@@ -7,7 +7,7 @@ import { PairingCard } from './PairingCard.js';
 export function PairingFormCard({ form, isFirstRun }) {
   const { t } = useTranslation('pairing');
   const { couple } = useCouple();
-  const { control, mode, clearFailure, submitAction } = form;
+  const { control, mode, codeError, clearFailure, submitAction } = form;
   // An active invite has a card of its own, so a code that exists here has expired.
   const textKey = mode === 'create' && couple?.inviteCode ? 'expired' : mode;
 
@@ -16,6 +16,7 @@ export function PairingFormCard({ form, isFirstRun }) {
       {mode === 'join' && (
         <InviteCodeField
           control={control}
+          serverError={codeError}
           onEdit={clearFailure}
           onSubmit={() => submitAction('join')}
         />

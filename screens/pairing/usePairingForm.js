@@ -8,6 +8,8 @@ import { inviteFormSchema, suggestNickname } from '../../domain/inviteForm.js';
 import { useCouple } from '../../hooks/useCouple.js';
 import { useMembershipChange } from './useMembershipChange.js';
 
+const CODE_REFUSALS = ['notFound', 'expired', 'used', 'full', 'ownCode'];
+
 /** Holds the Pairing screen's fields and submits them as the action `solo`, `create` or `join`. */
 export function usePairingForm(initialMode) {
   const { t } = useTranslation('pairing');
@@ -44,6 +46,7 @@ export function usePairingForm(initialMode) {
   }
 
   const isChoiceRequired = failureReason === 'choiceRequired';
+  const isCodeRefused = CODE_REFUSALS.includes(failureReason);
   return {
     control,
     mode: useWatch({ control, name: 'mode' }),
@@ -51,7 +54,9 @@ export function usePairingForm(initialMode) {
     submitAction,
     latestAction,
     runningAction: isRunning ? latestAction : null,
-    failureReason: isChoiceRequired ? null : failureReason,
+    /** The server's refusal of the code, in the shape of a field error. */
+    codeError: isCodeRefused ? { message: `pairing:errors.${failureReason}` } : null,
+    failureReason: isChoiceRequired || isCodeRefused ? null : failureReason,
     clearFailure,
     /** True when the server asks what to do with the records of an earlier relationship. */
     isChoiceRequired,

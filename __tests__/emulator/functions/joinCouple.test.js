@@ -4,7 +4,12 @@ import { range } from 'es-toolkit/math';
 import { adminFirestore } from '../../../dev/sampleData/emulatorAdmin.js';
 import { seedRecords } from '../../../dev/sampleData/seedCouple.js';
 import { buildCollectionPath } from '../../../domain/documentPaths.js';
-import { createExpense, createPlace, createSpin } from '../../support/recordFactories.js';
+import {
+  createExpense,
+  createMission,
+  createPlace,
+  createSpin,
+} from '../../support/recordFactories.js';
 import {
   callAndCrash,
   callAndCrashAtEveryStep,
@@ -205,6 +210,17 @@ describe('solo records', () => {
     await joinCouple(userId, code);
 
     expect(await fetchServerRecords(coupleId, 'places')).toMatchObject([{ name: expectedName }]);
+  });
+
+  test('a newer active version does not revert a completed mission', async () => {
+    const mission = createMission({ updatedAt: 2 });
+    const completedMission = { ...mission, state: 'completed', completedAt: 1, updatedAt: 1 };
+    const { coupleId, code } = await seedInviter(() => ({ missions: [completedMission] }));
+    const { userId } = await seedSoloUser(() => ({ missions: [mission] }));
+
+    await joinCouple(userId, code);
+
+    expect(await fetchServerRecords(coupleId, 'missions')).toMatchObject([{ state: 'completed' }]);
   });
 
   test('an interrupted move ends before the inviter can leave with a copy', async () => {
