@@ -1,10 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { POSITION_TIMEOUT_MS } from '../../services/currentLocation.js';
-import { createRegionAround } from '../../utils/mapRegion.js';
+import { createRegionAround, toCoordinate } from '../../utils/mapRegion.js';
 import { createTestAdapters } from '../support/createTestAdapters.js';
-import { chooseVisitDate, listServerPlaces, selectSearchResult } from '../support/placeScreens.js';
+import { listServerPlaces, selectSearchResult } from '../support/placeScreens.js';
 import { createPlace, createWish, LOCATIONS, USER_ID } from '../support/recordFactories.js';
-import { advanceTime, enterText, pressControl, renderApp, TODAY } from '../support/renderApp.js';
+import {
+  advanceTime,
+  enterText,
+  pickDate,
+  pressControl,
+  renderApp,
+  TODAY,
+} from '../support/renderApp.js';
 
 const PERMISSION_DENIED = { requestPermission: async () => 'denied' };
 const APPROXIMATE_POSITION = {
@@ -58,7 +65,7 @@ describe('saving', () => {
   test('invalid fields show their errors and nothing is saved', async () => {
     const { server } = await openAddForm();
 
-    await chooseVisitDate('2026-01-16');
+    await pickDate('Visit date', '2026-01-16');
     await pressControl('Save place');
 
     expect(screen.getByText('Give the place a name.')).toBeOnTheScreen();
@@ -86,7 +93,7 @@ describe('saving', () => {
   test('"Save and add another" keeps the date and location but not the rating', async () => {
     const { server } = await openAddForm();
     const keptFields = { ...LOCATIONS.yeonnam, visitedAt: '2024-05-08' };
-    await chooseVisitDate(keptFields.visitedAt);
+    await pickDate('Visit date', keptFields.visitedAt);
     await pressControl('5 stars', 'radio');
     await enterText('Name', 'Lunch');
 
@@ -218,7 +225,17 @@ describe('the current position', () => {
   });
 });
 
-describe('search without location permission', () => {
+describe('without location permission', () => {
+  test('a press on the map moves the pin', async () => {
+    await openAddForm({ location: PERMISSION_DENIED });
+    await pressControl('Drop a pin');
+
+    const coordinate = toCoordinate(LOCATIONS.cheongdam);
+    fireEvent.press(screen.getByTestId('pin-map'), { nativeEvent: { coordinate } });
+
+    expect(screen.getByText('Cheongdam-dong, Gangnam-gu')).toBeOnTheScreen();
+  });
+
   test('an area result opens the pin picker in that area', async () => {
     const { server } = await openAddForm({ location: PERMISSION_DENIED });
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildRecordPath } from '../../domain/documentPaths.js';
-import { chooseVisitDate, listServerPlaces, selectSearchResult } from '../support/placeScreens.js';
+import { listServerPlaces, selectSearchResult } from '../support/placeScreens.js';
 import {
   COUPLE_ID,
   createPlace,
@@ -8,7 +8,14 @@ import {
   LOCATIONS,
   PARTNER_ID,
 } from '../support/recordFactories.js';
-import { advanceTime, enterText, pressControl, renderApp, TODAY } from '../support/renderApp.js';
+import {
+  advanceTime,
+  enterText,
+  pickDate,
+  pressControl,
+  renderApp,
+  TODAY,
+} from '../support/renderApp.js';
 
 async function openPlacesTab(places) {
   const app = await renderApp({ records: { places } });
@@ -130,7 +137,7 @@ describe('visits and wishes', () => {
     const { server } = await openDetail([createWish()]);
 
     await pressControl('Mark visited');
-    await chooseVisitDate('2026-01-12');
+    await pickDate('Visit date', '2026-01-12');
     await pressControl('5 stars', 'radio');
     await pressControl('Save visit');
 

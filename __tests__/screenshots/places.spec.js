@@ -88,6 +88,7 @@ test('the first place', async ({ openPhone, captureScreen, t }) => {
 
   await changePreviewLocation({ permissionStatus: 'blocked', requestResult: 'blocked' });
   await pressControl('tabs.addPlace');
+  await captureScreen(page, 'placeForm-blocked');
   await pressControl('placeForm:save.add');
   await captureScreen(page, 'placeForm-errors');
   await changePreviewLocation({
@@ -96,7 +97,7 @@ test('the first place', async ({ openPhone, captureScreen, t }) => {
   });
   await pressControl('actions.retry');
   await captureScreen(page, 'placeForm-approximate');
-  await pressControl('placeForm:location.checkPin');
+  await pressControl('placeForm:location.checkPin.accessibilityLabel');
   await captureScreen(page, 'placeForm-pin');
   await page.getByRole('searchbox').fill('ming');
   await captureScreen(page, 'placeForm-search');

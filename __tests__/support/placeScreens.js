@@ -1,16 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, pressControl } from './renderApp.js';
+import { advanceTime } from './renderApp.js';
 
 /** Lists the places that `server` has received, in the order of their creation. */
 export function listServerPlaces(server) {
   const placePaths = [...server.versions.keys()].filter((path) => path.includes('/places/'));
   return placePaths.map(server.getDocument);
-}
-
-export async function chooseVisitDate(calendarDate) {
-  await pressControl(/^Visit date/);
-  fireEvent(screen.getByTestId('date-picker'), 'change', calendarDate);
-  await advanceTime();
 }
 
 /** Searches the open location picker and presses the first result that starts with `query`. */

@@ -24,6 +24,7 @@ export function LocationCard({ locationField }) {
     return <LocationPrompt locationField={locationField} />;
   }
   const area = resolveArea(location);
+  const actionName = location.isApproximate ? 'checkPin' : 'change';
   return (
     <>
       <PlaceMapCard
@@ -32,8 +33,8 @@ export function LocationCard({ locationField }) {
         mapAction={
           <Chip
             icon="pencil"
-            label={t(location.isApproximate ? 'location.checkPin' : 'location.change')}
-            aria-label={t(location.isApproximate ? 'location.checkPin' : 'location.changeLabel')}
+            label={t(`location.${actionName}.label`)}
+            aria-label={t(`location.${actionName}.accessibilityLabel`)}
             onPress={() => openPicker({ startsWithSearch: false })}
           />
         }

@@ -3,7 +3,6 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AreaTile } from '../../components/areas/AreaOutline.js';
 import { Button } from '../../components/base/Button.js';
 import { Card } from '../../components/base/Card.js';
-import { IconButton } from '../../components/base/IconButton.js';
 import { IconTile } from '../../components/base/IconTile.js';
 import { FieldError } from '../../components/forms/FieldError.js';
 import { ListRow } from '../../components/layout/ListRow.js';
@@ -13,6 +12,10 @@ import { useLanguage } from '../../contexts/LanguageContext.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
 import { formatAreaName } from '../../domain/areas/areaLabels.js';
 import { resolveArea } from '../../domain/areas/resolveArea.js';
+
+function SourceButton(props) {
+  return <Button variant="secondary" isCompact style={styles.action} {...props} />;
+}
 
 /** Offers every way to a location while the form has none, or only the dong of a wish area. */
 export function LocationPrompt({ locationField }) {
@@ -37,29 +40,19 @@ export function LocationPrompt({ locationField }) {
       <FieldError error={error} />
       <LocationProblemNotice problem={problem} onRetry={locate} />
       <View style={styles.actions}>
-        <Button
-          variant="secondary"
-          isCompact
+        <SourceButton
           icon="search"
           label={t('common:actions.search')}
           onPress={() => openPicker({ startsWithSearch: true })}
-          style={styles.action}
         />
-        <Button
-          variant="secondary"
-          isCompact
+        <SourceButton
           icon="pin"
           label={t('location.dropPin')}
           onPress={() => openPicker({ startsWithSearch: false })}
-          style={styles.action}
         />
-        <IconButton
-          variant="tinted"
-          icon="locate"
-          label={t('location.useCurrent')}
-          disabled={isLocating}
-          onPress={locate}
-        />
+        {!isLocating && !problem && (
+          <SourceButton icon="locate" label={t('location.useCurrent')} onPress={locate} />
+        )}
       </View>
     </Card>
   );

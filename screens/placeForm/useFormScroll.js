@@ -25,11 +25,17 @@ export function useFormScroll() {
     nameCardOffsetRef.current = nativeEvent.layout.y;
   }
 
+  function scrollToTop() {
+    // A field that is remounted while focused reports no blur.
+    setFocusedField(null);
+    scrollViewRef.current?.scrollTo({ y: 0 });
+  }
+
   const onBlur = () => setFocusedField(null);
   return {
     scrollProps: { ref: scrollViewRef, onLayout: revealFocusedField },
     nameCardProps: { onFocus: () => setFocusedField('name'), onBlur, onLayout: measureNameCard },
     noteCardProps: { onFocus: () => setFocusedField('note'), onBlur },
-    scrollToTop: () => scrollViewRef.current?.scrollTo({ y: 0 }),
+    scrollToTop,
   };
 }

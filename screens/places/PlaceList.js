@@ -1,10 +1,10 @@
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ListContent } from '../../components/layout/ListContent.js';
 import { SectionHeader } from '../../components/layout/SectionHeader.js';
 import { SPACING } from '../../constants/theme.js';
 import { useFormatDate } from '../../hooks/useFormatDate.js';
+import { useScrollReset } from '../../hooks/useScrollReset.js';
 import { NoMatches } from './NoMatches.js';
 import { PlaceCard } from './PlaceCard.js';
 
@@ -25,12 +25,8 @@ function PlaceSection({ section: { sortOrder, sectionKey, placeCount } }) {
 /** Shows the `items` of insertSections. A change of `view`, which produced them, scrolls to the top. */
 export function PlaceList({ items, view, onClearFilters }) {
   const { t } = useTranslation('places');
-  const listRef = useRef(null);
-  const { status, sortOrder, category, grade, query } = view;
-
-  useEffect(() => {
-    listRef.current.scrollToTop({ animated: false });
-  }, [status, sortOrder, category, grade, query]);
+  const listRef = useScrollReset(view);
+  const { sortOrder, category, grade } = view;
 
   return (
     <ListContent
