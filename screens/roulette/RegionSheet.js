@@ -31,7 +31,7 @@ function RegionOption({ regionCode, isSelected, onPress }) {
       ) : (
         <Icon name="map" size={OUTLINE_SIZE} color={outlineColor} />
       )}
-      <Text variant="smallStrong" color={isSelected ? 'onPrimary' : 'text'} isCentered>
+      <Text variant="small" color={isSelected ? 'onPrimary' : 'text'} isCentered>
         {regionCode ? formatAreaName(regionCode, language) : t('region.all')}
       </Text>
     </Touchable>
@@ -67,10 +67,11 @@ export function RegionSheet({ selectedCode, onSelect, onClose }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   option: {
-    flexBasis: 106,
+    flexBasis: 108,
     flexGrow: 1,
     alignItems: 'center',
     gap: 6,
+    paddingHorizontal: 2,
     paddingVertical: 10,
     borderRadius: RADII.field,
     backgroundColor: colors.background,
