@@ -69,7 +69,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: {
     flexGrow: 1,
-    minWidth: 100,
+    flexBasis: 100,
     paddingHorizontal: 10,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.field,

@@ -1,4 +1,3 @@
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/base/Card.js';
@@ -9,6 +8,7 @@ import { ListContent } from '../../components/layout/ListContent.js';
 import { SPACING } from '../../constants/theme.js';
 import { sumExpenses } from '../../domain/ledger/spending.js';
 import { useFormatDate } from '../../hooks/useFormatDate.js';
+import { useScrollReset } from '../../hooks/useScrollReset.js';
 import { formatKrw } from '../../utils/currency.js';
 import { InvitePartnerCard } from '../pairing/InvitePartnerCard.js';
 import { DaySection } from './DaySection.js';
@@ -32,9 +32,14 @@ function MonthSummary({ ledgerMonth, onSelectMonth }) {
           disabled={!previousMonth}
           onPress={() => onSelectMonth(previousMonth)}
         />
-        <Text aria-live="polite" variant="itemTitle" isCentered isTabular style={styles.month}>
-          {formatDate(month, 'month')} · {formatKrw(sumExpenses(expenses))}
-        </Text>
+        <View accessible role="heading" aria-live="polite" style={styles.month}>
+          <Text variant="captionStrong" color="muted">
+            {formatDate(month, 'month')}
+          </Text>
+          <Text variant="heading" isTabular>
+            {formatKrw(sumExpenses(expenses))}
+          </Text>
+        </View>
         <IconButton
           icon="chevron-forward"
           label={t('month.next')}
@@ -52,12 +57,8 @@ function MonthSummary({ ledgerMonth, onSelectMonth }) {
 export function MonthList({ ledgerMonth, onSelectMonth }) {
   const { t } = useTranslation('ledger');
   const formatDate = useFormatDate();
-  const listRef = useRef(null);
   const { month, days } = ledgerMonth;
-
-  useEffect(() => {
-    listRef.current.scrollToOffset({ offset: 0, animated: false });
-  }, [month]);
+  const listRef = useScrollReset(month);
 
   return (
     <ListContent
@@ -84,10 +85,10 @@ const styles = StyleSheet.create({
   switcher: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginTop: -SPACING.md,
-    marginBottom: SPACING.xs,
+    marginTop: -SPACING.xs,
+    marginBottom: SPACING.sm,
     marginHorizontal: -SPACING.md,
   },
-  month: { flex: 1 },
+  month: { flex: 1, alignItems: 'center' },
   footer: { paddingTop: SPACING.lg },
 });
