@@ -51,7 +51,13 @@ export function ClaimCelebration({ placeId, dongCode, regionCode, isNewRegion, o
   }
 
   if (isSharing) {
-    return <TerritoryShareSheet headline={title} onClose={() => setIsSharing(false)} />;
+    return (
+      <TerritoryShareSheet
+        headline={title}
+        dongCode={dongCode}
+        onClose={() => setIsSharing(false)}
+      />
+    );
   }
   return (
     <Dialog

@@ -23,7 +23,7 @@ export function MapCanvas({
   const { playSelection } = useHaptics();
   const top = useSafeAreaInsets().top + MAP_HEADER_HEIGHT;
   const bottom = useBottomInset();
-  const markers = useMarkers(viewport);
+  const markers = useMarkers(viewport, selection?.pin?.id);
 
   function handlePress({ nativeEvent }) {
     // A marker's press event bubbles up to the map.

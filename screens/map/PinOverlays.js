@@ -52,7 +52,7 @@ function getPinProps({ id, lat, lng, venue, entry }, language) {
   };
 }
 
-/** Draws `markers`, and above them the selected pin, which may also be counted in a cluster. */
+/** Draws the selected pin above `markers`, which are deferred and so may still include it. */
 export const PinOverlays = memo(function PinOverlays({ markers, selection }) {
   const language = useLanguage();
   const { pin: selectedPin, landmark } = selection ?? {};

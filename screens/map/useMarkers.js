@@ -5,13 +5,15 @@ import { listPins } from '../../domain/map/pins.js';
 import { useVenues } from '../../hooks/useRecords.js';
 import { useOverlayInput } from './useOverlayInput.js';
 
-/** Returns the pins and clusters in `viewport`. */
-export function useMarkers(viewport) {
+/** Returns the pins and clusters in `viewport`, without the selected pin, which is drawn apart. */
+export function useMarkers(viewport, selectedPinId) {
   const [includesMichelin] = usePreference('showsMichelinPins');
   const venues = useOverlayInput(useVenues());
+  const omittedPinId = useOverlayInput(selectedPinId);
+  const pins = useMemo(() => listPins(venues, { includesMichelin }), [venues, includesMichelin]);
   const listMarkers = useMemo(
-    () => createPinClusterer(listPins(venues, { includesMichelin })),
-    [venues, includesMichelin],
+    () => createPinClusterer(pins.filter(({ id }) => id !== omittedPinId)),
+    [pins, omittedPinId],
   );
   return useMemo(() => listMarkers(viewport), [listMarkers, viewport]);
 }
