@@ -3,7 +3,14 @@ import * as SplashScreen from 'expo-splash-screen';
 import { buildCouplePath, buildRecordPath, buildUserPath } from '../../domain/documentPaths.js';
 import { createTestAdapters } from '../support/createTestAdapters.js';
 import { COUPLE_ID, RECORD_FACTORIES, USER_ID } from '../support/recordFactories.js';
-import { advanceTime, enterText, pressControl, renderApp, TODAY } from '../support/renderApp.js';
+import {
+  advanceTime,
+  enterText,
+  pickDate,
+  pressControl,
+  renderApp,
+  TODAY,
+} from '../support/renderApp.js';
 import { STALLED_WRITES } from '../support/startFakePhone.js';
 
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
@@ -55,9 +62,7 @@ describe('the nickname', () => {
 test('a new start date reaches the server', async () => {
   const { server } = await openSettings();
 
-  await pressControl(/Our first day/);
-  fireEvent(screen.getByTestId('date-picker'), 'change', TODAY);
-  await advanceTime();
+  await pickDate('Our first day', TODAY);
 
   expect(server.getDocument(buildCouplePath(COUPLE_ID)).startDate).toBe(TODAY);
 });

@@ -79,7 +79,6 @@ export function SyncStatusScreen() {
       <ListContent
         data={failedThenPending}
         keyExtractor={([path]) => path}
-        getItemType={([, entry]) => entry.status}
         renderItem={({ item: [path, entry] }) => <UnsentEntryCard path={path} entry={entry} />}
         ListHeaderComponent={SummaryCard}
         ListEmptyComponent={ExplanationCard}

@@ -1,4 +1,5 @@
 import { debounce } from 'es-toolkit/function';
+import { isRejectionError } from '../../api/backendErrors.js';
 import { COLLECTIONS } from '../../constants/records.js';
 import { buildCollectionPath, buildCouplePath, buildUserPath } from '../../domain/documentPaths.js';
 import { selectCoupleId, selectPartnerId } from '../account/selectors.js';
@@ -53,6 +54,15 @@ export function startDownloader(context) {
     }
   }
 
+  // A denial means that the membership changed. The snapshot that says so may not follow on the same
+  // stream (the emulator never sends it), so the remaining listeners start a new one.
+  function handleDocumentError(error) {
+    onError(error);
+    if (isRejectionError(error)) {
+      backend.reconnect().catch(onError);
+    }
+  }
+
   function listenToDocument(path, onDocument, onReachabilityChange) {
     const subscribe = ({ process, fail }) =>
       backend.subscribeToDocument(path, {
@@ -60,7 +70,7 @@ export function startDownloader(context) {
         onReachabilityChange,
         onError: fail,
       });
-    return subscribeWithRetry(subscribe, onError);
+    return subscribeWithRetry(subscribe, handleDocumentError);
   }
 
   function downloadDocument(path) {

@@ -2,16 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { expect, test as baseTest } from '@playwright/test';
 import { seedCouple } from '../../../dev/sampleData/seedCouple.js';
 import { toCalendarDate } from '../../../utils/calendarDate.js';
+import { createLogin } from '../../support/createLogin.js';
 
-export { expect };
+export { createLogin, expect };
 
 // Chromium logs every refused or offline request, which tests cause on purpose.
 const NETWORK_MESSAGE_PATTERN = /Failed to load resource|Could not reach Cloud Firestore backend/;
-
-/** Returns a test login that no other test uses. */
-export function createLogin(name) {
-  return { id: randomUUID(), name };
-}
 
 /**
  * Seeds a couple for `names`. `buildRecords({ today, memberIds })` returns its records by collection.

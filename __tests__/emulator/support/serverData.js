@@ -3,11 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { adminFirestore } from '../../../dev/sampleData/emulatorAdmin.js';
 import { seedCouple } from '../../../dev/sampleData/seedCouple.js';
 import { buildCollectionPath } from '../../../domain/documentPaths.js';
+import { createLogin } from '../../support/createLogin.js';
 
-/** Returns a test login that no other test uses. Its id becomes the user id once it is seeded. */
-export function createLogin(name) {
-  return { id: randomUUID(), name };
-}
+export { createLogin };
 
 /** Seeds a couple for `names`, with `records` by collection. Resolves with `{ coupleId, logins }`. */
 export async function seedTestCouple({ names = ['Jiwoo', 'Minjun'], records } = {}) {
