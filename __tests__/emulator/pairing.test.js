@@ -1,6 +1,6 @@
 // The app's real session against the Functions emulator and the rules.
 import { buildCouplePath } from '../../domain/documentPaths.js';
-import { selectCouple, selectCoupleId } from '../../services/account/selectors.js';
+import { selectCouple, selectCoupleId, selectPartnerId } from '../../services/account/selectors.js';
 import { createExpense, createPlace } from '../support/recordFactories.js';
 import { fetchServerRecords, seedTestCouple } from './support/serverData.js';
 import { startPhone } from './support/startPhone.js';
@@ -30,7 +30,7 @@ async function pairPhones(inviterPhone, joinerPhone) {
     startDate: TODAY,
     shouldCreateInvite: true,
   });
-  const code = selectCouple(inviterPhone.getState()).inviteCode;
+  const code = await waitUntil(() => selectCouple(inviterPhone.getState()).inviteCode);
   await joinerPhone.account.joinCouple({ nickname: 'Minjun', code });
 }
 
@@ -80,11 +80,25 @@ test('leaving the records uploads the outbox, then ends the access and the cache
 
   await phone.account.unpair({ shouldKeepCopy: false, today: TODAY });
 
-  expect(readStorageText(phone)).not.toContain(coupleId);
+  await waitUntil(() => !readStorageText(phone).includes(coupleId));
   expect(await fetchServerRecords(coupleId, 'places')).toMatchObject([{ name: 'Last date' }]);
   await expect(phone.backend.fetchDocument(buildCouplePath(coupleId))).rejects.toMatchObject({
     code: 'permission-denied',
   });
+});
+
+test('the partner and a second phone of the leaver notice an unpairing', async () => {
+  const { logins } = await seedTestCouple();
+  const [phone, secondPhone, partnerPhone] = await Promise.all(
+    [logins[0], ...logins].map((login) => startPhone(login)),
+  );
+
+  await phone.account.unpair({ shouldKeepCopy: false, today: TODAY });
+
+  await waitUntil(() =>
+    [phone, secondPhone, partnerPhone].every(({ getState }) => !selectPartnerId(getState())),
+  );
+  expect(selectCoupleId(secondPhone.getState())).toBe(selectCoupleId(phone.getState()));
 });
 
 test('a kept copy downloads and can be edited without affecting the partner', async () => {
@@ -92,7 +106,7 @@ test('a kept copy downloads and can be edited without affecting the partner', as
   const { coupleId, logins } = await seedTestCouple({ records: { places: [place] } });
   const phone = await startPhone(logins[0]);
   await phone.account.unpair({ shouldKeepCopy: true, today: TODAY });
-  await waitUntil(() => phone.getRecord('places', place.id));
+  await waitUntil(() => !selectPartnerId(phone.getState()) && phone.getRecord('places', place.id));
 
   await phone.account.updateRecord('places', place.id, { name: 'Edited' });
   await phone.account.flushOutbox();

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/base/Card.js';
-import { IconTile } from '../../components/base/IconTile.js';
-import { ListRow } from '../../components/layout/ListRow.js';
 import { useCouple } from '../../hooks/useCouple.js';
+import { SettingRow } from '../settings/SettingRow.js';
 import { DeleteAccountSheet } from './DeleteAccountSheet.js';
 import { UnpairSheet } from './UnpairSheet.js';
 
@@ -17,19 +16,21 @@ export function LeaveSettings() {
   return (
     <Card hasRows>
       {partnerId && (
-        <ListRow
-          leading={<IconTile icon="heart-dislike" color="danger" size={40} />}
+        <SettingRow
+          icon="heart-dislike"
+          color="danger"
           title={t('unpair.row')}
           titleColor="danger"
-          hasChevron
+
           onPress={() => setOpenSheet('unpair')}
         />
       )}
-      <ListRow
-        leading={<IconTile icon="trash" color="danger" size={40} />}
+      <SettingRow
+        icon="trash"
+        color="danger"
         title={t('deleteAccount.row')}
         titleColor="danger"
-        hasChevron
+
         onPress={() => setOpenSheet('deleteAccount')}
       />
       {openSheet === 'unpair' && partnerId && (

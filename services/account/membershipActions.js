@@ -1,28 +1,24 @@
 import { getFailureReason } from '../../api/membershipApi.js';
 import { flushOutbox } from '../sync/flushOutbox.js';
 
-/** Returns the membership changes. Each needs a connection. */
-export function createMembershipActions({ backend, database, membership }) {
-  async function sendRequest(callFunction, request) {
+/**
+ * Returns the membership changes, which need a connection. The store receives each outcome from its
+ * listeners, shortly before or after the call resolves. Reading it here would not be sooner, because
+ * Firestore answers a read from the latest snapshot of a listener on the same document.
+ */
+export function createMembershipActions({ backend, database }) {
+  async function changeMembership(callFunction, request) {
     // The user may be about to lose access to the couple that the outbox belongs to.
     await flushOutbox(database);
     await callFunction(request);
-    // Firestore answers a read from its listener's snapshot, which can predate the call.
-    await backend.reconnect();
-  }
-
-  /** Resolves once the store shows the change. */
-  async function changeMembership(callFunction, request) {
-    await sendRequest(callFunction, request);
-    await membership.refreshMembership();
   }
 
   /** Each of the user's phones signs out and erases its data when it sees the profile disappear. */
   async function deleteAccount() {
     try {
-      await sendRequest(backend.deleteAccount, {});
+      await changeMembership(backend.deleteAccount, {});
     } catch (error) {
-      // This refusal means that an earlier call succeeded and its response was lost.
+      // This refusal means that the deletion of an earlier, interrupted call is now complete.
       if (getFailureReason(error) !== 'accountDeleted') {
         throw error;
       }
