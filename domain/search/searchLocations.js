@@ -51,7 +51,9 @@ function matchSimilarSpellings(sources, term) {
   return sources
     .flatMap((source) => findFuzzyMatches(source, term, 1))
     .filter(({ text }) => text.startsWith(term.nameKey[0]))
-    .map((match) => ({ ...match, rank: SUBSTRING_MATCH.rank }));
+    .map((match) => ({ ...match, rank: SUBSTRING_MATCH.rank }))
+    .sort(compareMatches)
+    .slice(0, MAX_FUZZY_RESULT_COUNT);
 }
 
 /** Matches the ends of a query that has surplus words: "마포구 연남동 390-1", "카페 연남동". */
