@@ -27,9 +27,25 @@ function addSyncStamp(fields) {
 }
 
 export function createDocumentApi(firestore) {
+  let latestReconnection = Promise.resolve();
+
+  /** A reconnection fails the reads that are in flight, so they are repeated after it. */
+  async function fetchSnapshot(path) {
+    const awaitedReconnection = latestReconnection;
+    await awaitedReconnection;
+    try {
+      return await getDocFromServer(doc(firestore, path));
+    } catch (error) {
+      if (latestReconnection === awaitedReconnection) {
+        throw error;
+      }
+      return fetchSnapshot(path);
+    }
+  }
+
   /** Resolves with the server's copy, or with null when the document does not exist. */
   async function fetchDocument(path) {
-    const snapshot = await getDocFromServer(doc(firestore, path));
+    const snapshot = await fetchSnapshot(path);
     if (snapshot.metadata.hasPendingWrites) {
       throw createTransientError(`the server copy of ${path} is hidden by an unacknowledged write`);
     }
@@ -86,9 +102,9 @@ export function createDocumentApi(firestore) {
   }
 
   /** Skips the SDK's reconnection backoff, which grows to 60 s. */
-  async function reconnect() {
-    await disableNetwork(firestore);
-    await enableNetwork(firestore);
+  function reconnect() {
+    latestReconnection = disableNetwork(firestore).then(() => enableNetwork(firestore));
+    return latestReconnection;
   }
 
   return {

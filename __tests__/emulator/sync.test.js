@@ -239,3 +239,12 @@ test('a phone signs out and erases its data when its profile is deleted', async 
 
   expect(await phone.storage.getAllKeys()).toEqual([]);
 });
+
+test('a read that a reconnection interrupts still succeeds', async () => {
+  const { login, placePath } = await seedCoupleWithPlace();
+  const { backend } = await startPhone(login);
+
+  const [place] = await Promise.all([backend.fetchDocument(placePath), backend.reconnect()]);
+
+  expect(place.name).toBe('Seeded');
+});
