@@ -19,7 +19,7 @@ export function PairingScreen({ navigation, route }) {
   const visibleInvite = form.mode === 'create' ? activeInvite : null;
   const hasStartedSolo = couple !== null && form.latestAction === 'solo';
   const isFinished = hasStartedSolo || partnerId !== null;
-  // The layout holds still while the map replaces this screen.
+  // Keeps the layout unchanged during the transition to the map.
   const isFirstRun = couple === null || hasStartedSolo;
 
   useEffect(() => {

@@ -22,7 +22,7 @@ export function PartnerChangeObserver() {
     if (partnerId) {
       showDialog(PairedDialog);
     } else if (seenMembership.coupleId === coupleId) {
-      // The one who leaves gets a new couple, and needs no telling.
+      // A different coupleId would mean that this user left, not the partner.
       showDialog(PartnerLeftDialog);
     }
   });
