@@ -1,4 +1,5 @@
 import axe from 'axe-core';
+import { TYPOGRAPHY } from '../../constants/theme.js';
 import {
   buildSampleRecords,
   SAMPLE_HISTORY_DAYS,
@@ -8,8 +9,8 @@ import { addCalendarDays, toCalendarDate } from '../../utils/calendarDate.js';
 import { createSeededCouple, test as endToEndTest, expect } from '../e2e/support/fixtures.js';
 
 // Together these cover both themes, languages and widths.
-const AUDITED_VARIANTS = ['en-light-390', 'ko-dark-320'];
-const LAYOUT_DELAY_MS = 400;
+const AUDITED_VARIANTS = ['en-390-light', 'ko-320-dark'];
+const LAYOUT_DELAY_MS = 250;
 
 async function listSeriousViolations(page) {
   await page.evaluate(`window.axe || (() => { ${axe.source} })(), undefined`);
@@ -19,6 +20,18 @@ async function listSeriousViolations(page) {
     .flatMap(({ id, nodes }) =>
       nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html.slice(0, 200)}`),
     );
+}
+
+/** Browsers have no font scale, so this overrides the inline sizes that the Text component sets. */
+function buildFontScaleCss(fontScale) {
+  const buildRule = (property, pixels) =>
+    `[style*="Pretendard"][style*="${property}: ${pixels}px"] { ${property}: ${pixels * fontScale}px !important; }`;
+  return Object.values(TYPOGRAPHY)
+    .flatMap(({ fontSize, lineHeight = fontSize }) => [
+      buildRule('font-size', fontSize),
+      buildRule('line-height', lineHeight),
+    ])
+    .join('\n');
 }
 
 /** Seeds a private copy of the sample couple and resolves with `{ coupleId, logins }`. */
@@ -31,14 +44,26 @@ export const test = endToEndTest.extend({
   /** Translates a key into the project's language, so that one scene finds its controls in both. */
   t: ({ locale }, provide) => provide(createTranslator(locale).t),
 
-  /** `captureScreen(page, name)` saves build/screenshots/VARIANT/NAME.png and audits it with axe. */
-  async captureScreen({ locale, colorScheme, viewport }, provide) {
-    const variant = `${locale}-${colorScheme}-${viewport.width}`;
+  /** Text is this many times its normal size, as under the phone's font size setting. */
+  fontScale: [1, { option: true }],
+
+  /**
+   * `captureScreen(page, name)` saves build/screenshots/PROJECT-THEME/NAME.png in both themes, and
+   * audits the page with axe.
+   */
+  async captureScreen({ fontScale }, provide, { project }) {
     await provide(async (page, name) => {
-      await page.waitForTimeout(LAYOUT_DELAY_MS);
-      await page.screenshot({ path: `build/screenshots/${variant}/${name}.png` });
-      if (AUDITED_VARIANTS.includes(variant)) {
-        expect.soft(await listSeriousViolations(page), `axe violations in ${name}`).toEqual([]);
+      if (fontScale !== 1) {
+        await page.addStyleTag({ content: buildFontScaleCss(fontScale) });
+      }
+      for (const colorScheme of ['dark', 'light']) {
+        const variant = `${project.name}-${colorScheme}`;
+        await page.emulateMedia({ colorScheme });
+        await page.waitForTimeout(LAYOUT_DELAY_MS);
+        await page.screenshot({ path: `build/screenshots/${variant}/${name}.png` });
+        if (AUDITED_VARIANTS.includes(variant)) {
+          expect.soft(await listSeriousViolations(page), `axe violations in ${name}`).toEqual([]);
+        }
       }
     });
   },

@@ -1,21 +1,20 @@
 import { defineConfig } from '@playwright/test';
 import baseConfig from '../../playwright.config.js';
 
-const projects = ['en', 'ko'].flatMap((locale) =>
-  ['light', 'dark'].flatMap((colorScheme) =>
-    [
-      { width: 390, height: 844 },
-      { width: 320, height: 640 },
-    ].map((viewport) => ({
-      name: `${locale}-${colorScheme}-${viewport.width}`,
-      use: { locale, colorScheme, viewport },
-    })),
-  ),
-);
+const SMALL_VIEWPORT = { width: 320, height: 640 };
 
 export default defineConfig(baseConfig, {
   testDir: '.',
   outputDir: '../../build/test-results',
   timeout: 240_000,
-  projects,
+  projects: [
+    { name: 'en-390', use: { locale: 'en' } },
+    { name: 'ko-320', use: { locale: 'ko', viewport: SMALL_VIEWPORT } },
+    { name: 'en-320', use: { locale: 'en', viewport: SMALL_VIEWPORT } },
+    { name: 'ko-390', use: { locale: 'ko' } },
+    {
+      name: 'en-large-text',
+      use: { locale: 'en', fontScale: 1.3, viewport: { width: 360, height: 780 } },
+    },
+  ],
 });
