@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit/math';
 import { compareStrings } from '../utils/text.js';
 import { computeClaims } from './claims.js';
-import { isInPeriod } from './missionPeriods.js';
+import { isInPeriod } from './missions/periods.js';
 import { compareVisits, isVisit } from './visits.js';
 
 const AREA_FIELDS_BY_TYPE = { newDongs: 'dongCode', newRegions: 'regionCode' };

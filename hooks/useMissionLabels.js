@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../contexts/TodayContext.js';
-import { findPeriodUnit, getSeason, isInPeriod } from '../domain/missionPeriods.js';
-import { findMissionTemplate } from '../domain/missionTemplates.js';
+import { findPeriodUnit, getSeason, isInPeriod } from '../domain/missions/periods.js';
+import { findMissionTemplate } from '../domain/missions/templates.js';
 import { countDaysBetween, parseCalendarDate, toCalendarDate } from '../utils/calendarDate.js';
 import { useFormatDate } from './useFormatDate.js';
 

@@ -1,6 +1,6 @@
-import { getCalendarPeriod } from '../../domain/missionPeriods.js';
+import { getCalendarPeriod } from '../../domain/missions/periods.js';
+import { buildTemplateMission, findMissionTemplate } from '../../domain/missions/templates.js';
 import { buildCompletion, buildMissionFields, evaluateMission } from '../../domain/missions.js';
-import { buildTemplateMission, findMissionTemplate } from '../../domain/missionTemplates.js';
 import { addCalendarDays, parseCalendarDate } from '../../utils/calendarDate.js';
 import { buildSampleMetadata } from './sampleMetadata.js';
 

@@ -14,7 +14,7 @@ import {
   buildMissionFormValues,
   missionFormSchema,
   pickMissionChanges,
-} from '../../domain/missionForm.js';
+} from '../../domain/missions/missionForm.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useMissionLabels } from '../../hooks/useMissionLabels.js';

@@ -12,8 +12,8 @@ import { OptionSheet } from '../../components/overlays/OptionSheet.js';
 import { MAX_MISSION_TARGET } from '../../constants/limits.js';
 import { MISSION_TYPES } from '../../constants/records.js';
 import { SPACING } from '../../constants/theme.js';
-import { parseTarget } from '../../domain/missionForm.js';
-import { findMissionTemplate } from '../../domain/missionTemplates.js';
+import { parseTarget } from '../../domain/missions/missionForm.js';
+import { findMissionTemplate } from '../../domain/missions/templates.js';
 import { useMissionLabels } from '../../hooks/useMissionLabels.js';
 import { GOAL_STYLES, MissionIcon } from './MissionIcon.js';
 

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/base/Icon.js';
 import { IconTile } from '../../components/base/IconTile.js';
 import { CATEGORY_STYLES, GRADE_COLORS, RADII } from '../../constants/theme.js';
-import { findMissionTemplate } from '../../domain/missionTemplates.js';
+import { findMissionTemplate } from '../../domain/missions/templates.js';
 
 /** The IconTile props of every mission type and every template goal. */
 export const GOAL_STYLES = {

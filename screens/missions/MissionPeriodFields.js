@@ -7,7 +7,7 @@ import { Text } from '../../components/base/Text.js';
 import { DateField } from '../../components/forms/DateField.js';
 import { SPACING } from '../../constants/theme.js';
 import { useToday } from '../../contexts/TodayContext.js';
-import { getCalendarPeriod, isSamePeriod, PERIOD_UNITS } from '../../domain/missionPeriods.js';
+import { getCalendarPeriod, isSamePeriod, PERIOD_UNITS } from '../../domain/missions/periods.js';
 
 export function MissionPeriodFields({ control, trigger }) {
   const { t } = useTranslation('missions');

@@ -6,7 +6,7 @@ import { Text } from '../../components/base/Text.js';
 import { SectionHeader } from '../../components/layout/SectionHeader.js';
 import { SPACING } from '../../constants/theme.js';
 import { useToday } from '../../contexts/TodayContext.js';
-import { buildTemplateMission, listAvailableTemplates } from '../../domain/missionTemplates.js';
+import { buildTemplateMission, listAvailableTemplates } from '../../domain/missions/templates.js';
 import { useMissionLabels } from '../../hooks/useMissionLabels.js';
 import { MissionIcon } from './MissionIcon.js';
 import { TemplateSheet } from './TemplateSheet.js';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useShowToast } from '../../contexts/OverlayContext.js';
 import { useAccount } from '../../contexts/SessionContext.js';
 import { useToday } from '../../contexts/TodayContext.js';
-import { getRetryPeriod } from '../../domain/missionPeriods.js';
+import { getRetryPeriod } from '../../domain/missions/periods.js';
 import { buildMissionFields } from '../../domain/missions.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useMissionLabels } from '../../hooks/useMissionLabels.js';

@@ -5,8 +5,9 @@ import {
   missionFormSchema,
   parseTarget,
   pickMissionChanges,
-} from '../../../domain/missionForm.js';
-import { getCalendarPeriod, getRetryPeriod } from '../../../domain/missionPeriods.js';
+} from '../../../domain/missions/missionForm.js';
+import { getCalendarPeriod, getRetryPeriod } from '../../../domain/missions/periods.js';
+import { listAvailableTemplates, MISSION_TEMPLATES } from '../../../domain/missions/templates.js';
 import {
   buildCounterChanges,
   canRetryMission,
@@ -14,7 +15,6 @@ import {
   listAdvancedMissions,
   listCountedVisits,
 } from '../../../domain/missions.js';
-import { listAvailableTemplates, MISSION_TEMPLATES } from '../../../domain/missionTemplates.js';
 import { createMission, createPlace, LOCATIONS } from '../../support/recordFactories.js';
 
 const { mangwon, cheongdam, haeundae, tokyo } = LOCATIONS;

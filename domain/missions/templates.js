@@ -1,5 +1,5 @@
-import { getCalendarPeriod, isInPeriod } from './missionPeriods.js';
-import { buildMissionFields } from './missions.js';
+import { buildMissionFields } from '../missions.js';
+import { getCalendarPeriod, isInPeriod } from './periods.js';
 
 /** Missions store a template's `id`, so ids never change. `goal` names its text and its icon. */
 export const MISSION_TEMPLATES = [

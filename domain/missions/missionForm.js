@@ -1,8 +1,8 @@
 import { pick, pickBy } from 'es-toolkit/object';
 import { z } from 'zod';
-import { MAX_MISSION_TARGET } from '../constants/limits.js';
-import { getCalendarPeriod, isSamePeriod } from './missionPeriods.js';
-import { missionFields } from './recordSchemas.js';
+import { MAX_MISSION_TARGET } from '../../constants/limits.js';
+import { missionFields } from '../recordSchemas.js';
+import { getCalendarPeriod, isSamePeriod } from './periods.js';
 
 const DEFAULT_TARGET = 3;
 const PERIOD_FIELDS = ['periodStart', 'periodEnd'];

@@ -11,7 +11,7 @@ import {
   countDaysBetween,
   parseCalendarDate,
   toCalendarDate,
-} from '../utils/calendarDate.js';
+} from '../../utils/calendarDate.js';
 
 // Winter is December to February.
 const SEASONS = ['winter', 'spring', 'summer', 'autumn'];
