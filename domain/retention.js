@@ -1,6 +1,7 @@
 // A deleted record stays as a tombstone, whose updatedAt is the time of the deletion.
 import { millisecondsInDay } from 'date-fns/constants';
 import { DELETED_RETENTION_DAYS } from '../constants/limits.js';
+import { isWish } from './visits.js';
 
 /** Returns the days, rounded up, for which a record deleted at `deletedAtMs` can be restored. */
 export function countRetentionDaysLeft(deletedAtMs, nowMs) {
@@ -14,6 +15,15 @@ export function isPastRetention(deletedAtMs, nowMs) {
   return countRetentionDaysLeft(deletedAtMs, nowMs) <= 0;
 }
 
+/** Omits bare wishes for a Michelin entry that is still wished for, such as removed duplicates. */
+function listDeletedRecords(recordsById) {
+  const records = Array.from(recordsById.values());
+  const wishedMichelinIds = new Set(records.filter(isWish).map(({ michelinId }) => michelinId));
+  const isRedundantWish = ({ michelinId, note, visitedAt }) =>
+    michelinId && wishedMichelinIds.has(michelinId) && !note && !visitedAt;
+  return records.filter((record) => record.deleted && !isRedundantWish(record));
+}
+
 /**
  * Returns `{ collection, record, daysLeft }` for each restorable record, latest deletion first.
  * `recordsByCollection` maps a collection name to a Map of id to record.
@@ -21,8 +31,8 @@ export function isPastRetention(deletedAtMs, nowMs) {
 export function listRestorableRecords(recordsByCollection, nowMs) {
   return Object.entries(recordsByCollection)
     .flatMap(([collection, recordsById]) =>
-      Array.from(recordsById.values())
-        .filter((record) => record.deleted && !isPastRetention(record.updatedAt, nowMs))
+      listDeletedRecords(recordsById)
+        .filter((record) => !isPastRetention(record.updatedAt, nowMs))
         .map((record) => ({
           collection,
           record,

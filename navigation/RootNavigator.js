@@ -4,6 +4,7 @@ import { useEffect, useMemo } from 'react';
 import { OverlayHost } from '../components/overlays/OverlayHost.js';
 import { useAccount } from '../contexts/SessionContext.js';
 import { useTheme } from '../contexts/ThemeContext.js';
+import { PreferenceCleanup } from '../screens/signIn/PreferenceCleanup.js';
 import { SignInScreen } from '../screens/signIn/SignInScreen.js';
 import { ReminderCleanup } from '../screens/together/ReminderCleanup.js';
 import { AccountStack } from './AccountStack.js';
@@ -29,6 +30,7 @@ export function RootNavigator({ stackOptions }) {
       <>
         <SignInScreen />
         <ReminderCleanup />
+        <PreferenceCleanup />
       </>
     );
   }

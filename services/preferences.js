@@ -2,6 +2,15 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
 import { STORAGE_KEY_PREFIX } from '../constants/storage.js';
 
+/** These describe the signed-in account, so signing out resets them. */
+export const DEFAULT_ACCOUNT_PREFERENCES = {
+  /** The due reminders that have had their toast, and those whose card the user has closed. */
+  announcedReminderIds: [],
+  dismissedReminderIds: [],
+  /** The `{ userId, coupleId, partnerId }` that this phone last showed. */
+  seenMembership: null,
+};
+
 const DEFAULT_PREFERENCES = {
   /** `system`, `en` or `ko`. */
   language: 'system',
@@ -12,11 +21,7 @@ const DEFAULT_PREFERENCES = {
   showsMichelinPins: false,
   remindsMilestones: true,
   remindsAnniversaries: true,
-  /** The due reminders that have had their toast, and those whose card the user has closed. */
-  announcedReminderIds: [],
-  dismissedReminderIds: [],
-  /** The `{ userId, coupleId, partnerId }` that this phone last showed. */
-  seenMembership: null,
+  ...DEFAULT_ACCOUNT_PREFERENCES,
 };
 
 /** Resolves with this phone's preference store. Unreadable preferences are reported and reset. */

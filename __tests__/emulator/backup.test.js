@@ -16,7 +16,7 @@ function parseOwnBackup([user, partner]) {
 
 async function restoreAndUpload(phone, backup) {
   await phone.account.restoreBackup(backup);
-  await phone.account.flushOutbox();
+  await phone.flushOutbox();
 }
 
 async function countServerRecords(coupleId) {
@@ -79,11 +79,11 @@ test('an offline restore does not overwrite a newer version on the server', asyn
   await phone.goOffline();
   await partnerPhone.account.restoreBackup(backup);
   await partnerPhone.account.updateRecord('expenses', 'backup-expense', { memo: 'Edited' });
-  await partnerPhone.account.flushOutbox();
+  await partnerPhone.flushOutbox();
 
   await phone.account.restoreBackup(backup);
   phone.goOnline();
-  await phone.account.flushOutbox();
+  await phone.flushOutbox();
 
   expect(await fetchServerRecords(coupleId, 'expenses')).toMatchObject([{ memo: 'Edited' }]);
 });

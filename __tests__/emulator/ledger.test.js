@@ -15,7 +15,7 @@ test('both partners settling offline records one settlement and reports no confl
   // The newer write arrives first, so the rules reject the older one.
   for (const phone of phones.toReversed()) {
     phone.goOnline();
-    await phone.account.flushOutbox();
+    await phone.flushOutbox();
   }
 
   expect(await fetchServerRecords(coupleId, 'settlements')).toMatchObject([payment]);

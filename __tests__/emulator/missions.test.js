@@ -48,7 +48,7 @@ test.each([
     await phones[offlineIndex].goOffline();
     await completeAndDeleteVisits(phones[0]);
     await phones[1].account.updateRecord('missions', mission.id, { title: 'Renamed' });
-    await phones[1 - offlineIndex].account.flushOutbox();
+    await phones[1 - offlineIndex].flushOutbox();
 
     phones[offlineIndex].goOnline();
     await waitUntil(() => phones[offlineIndex].getState().outbox.size === 0);
@@ -62,7 +62,7 @@ test('two phones that both reach the target agree and then stop writing', async 
   await logVisit(phones[0], LOCATIONS.yeonnam);
   await logVisit(phones[1], LOCATIONS.mangwon);
   await Promise.all(phones.map(waitForCompletion));
-  await Promise.all(phones.map(({ account }) => account.flushOutbox()));
+  await Promise.all(phones.map((phone) => phone.flushOutbox()));
   const expectedMission = await fetchMission();
 
   await delay(2 * COMPLETION_DELAY_MS);

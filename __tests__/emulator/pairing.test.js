@@ -109,7 +109,7 @@ test('a kept copy downloads and can be edited without affecting the partner', as
   await waitUntil(() => !selectPartnerId(phone.getState()) && phone.getRecord('places', place.id));
 
   await phone.account.updateRecord('places', place.id, { name: 'Edited' });
-  await phone.account.flushOutbox();
+  await phone.flushOutbox();
 
   expect(await fetchServerRecords(selectCoupleId(phone.getState()), 'places')).toMatchObject([
     { name: 'Edited' },

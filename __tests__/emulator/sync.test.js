@@ -40,7 +40,7 @@ function listNames(phone) {
 
 function reconnectAndFlush(phone) {
   phone.goOnline();
-  return phone.account.flushOutbox();
+  return phone.flushOutbox();
 }
 
 test('an edit made offline at 10:00 does not overwrite the partner’s edit of 11:00', async () => {
@@ -52,7 +52,7 @@ test('an edit made offline at 10:00 does not overwrite the partner’s edit of 1
   await phone.goOffline();
   await renamePlace(phone, 'Edited at 10:00');
   await renamePlace(partnerPhone, 'Edited at 11:00');
-  await partnerPhone.account.flushOutbox();
+  await partnerPhone.flushOutbox();
 
   await reconnectAndFlush(phone);
 
@@ -68,7 +68,7 @@ test('a phone whose clock is an hour slow can edit the partner’s latest versio
   await waitUntil(() => listNames(slowPhone).includes('By the partner'));
 
   await renamePlace(slowPhone, 'By the slow phone');
-  await slowPhone.account.flushOutbox();
+  await slowPhone.flushOutbox();
 
   expect(await fetchServerNames()).toEqual(['By the slow phone']);
 });
@@ -94,7 +94,7 @@ test('a lost acknowledgement and a restart give one record', async () => {
   await phone.stop();
 
   const restartedPhone = await startPhone(login, { storage: phone.storage });
-  await restartedPhone.account.flushOutbox();
+  await restartedPhone.flushOutbox();
 
   expect(await fetchServerNames()).toEqual(['Added', 'Seeded']);
   expect(restartedPhone.getState()).toMatchObject({ outbox: new Map(), replacedEdits: [] });
@@ -115,7 +115,7 @@ test('an edit made during its own upload survives', async () => {
   });
 
   await renamePlace(phone, 'First edit');
-  await phone.account.flushOutbox();
+  await phone.flushOutbox();
 
   expect(await fetchServerNames()).toEqual(['Second edit']);
 });
@@ -160,7 +160,7 @@ describe('an offline edit of a record that the server purges', () => {
     const { phone, placePath, fetchServerNames } = await editPurgedPlace();
 
     await phone.account.retryFailedEntry(placePath);
-    await phone.account.flushOutbox();
+    await phone.flushOutbox();
 
     expect(await fetchServerNames()).toEqual(['Edited']);
     expect(phone.getRecord('places', PLACE_ID)).toBeUndefined();
@@ -182,7 +182,7 @@ describe('signing out during an upload', () => {
   async function signIn(phone, login) {
     await phone.backend.signInWithIdToken(createTestIdToken(login));
     await phone.waitForDownload();
-    await phone.account.flushOutbox();
+    await phone.flushOutbox();
   }
 
   test('leaks nothing to the next account', async () => {
@@ -213,7 +213,7 @@ test('a full disk rejects a save, and the same input saves once there is space',
   await expect(addPlace(phone, 'Added')).rejects.toThrow('disk full');
   multiSet.mockRestore();
   await addPlace(phone, 'Added');
-  await phone.account.flushOutbox();
+  await phone.flushOutbox();
 
   expect(await fetchServerNames()).toEqual(['Added', 'Seeded']);
 });
@@ -224,7 +224,7 @@ test('a record that the rules refuse blocks no other', async () => {
 
   await phone.account.createRecord('places', createPlace({ createdBy: partnerLogin.id }));
   await addPlace(phone, 'Added');
-  await phone.account.flushOutbox();
+  await phone.flushOutbox();
 
   expect(await fetchServerNames()).toEqual(['Added', 'Seeded']);
   expect(selectFailedCount(phone.getState())).toBe(1);

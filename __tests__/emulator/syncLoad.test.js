@@ -30,7 +30,7 @@ test(`${OFFLINE_EDIT_COUNT} offline edits upload after a restart`, async () => {
   await phone.stop();
 
   const restartedPhone = await startPhone(logins[0], { storage: phone.storage });
-  await restartedPhone.account.flushOutbox();
+  await restartedPhone.flushOutbox();
 
   expect(indexById(await fetchServerRecords(coupleId, 'places'))).toEqual(indexById(places));
 });

@@ -244,6 +244,15 @@ describe('leaving', () => {
     expect(screen.getByRole('button', { name: 'Sign in with Google' })).toBeOnTheScreen();
   });
 
+  test('deleting the account leaves its id nowhere in storage', async () => {
+    const { adapters } = await renderSettings();
+    await pressControl('Delete account');
+
+    await pressControl('Delete my account');
+
+    expect([...adapters.storage.values].join()).not.toContain(USER_ID);
+  });
+
   test('a partner who left while the app was closed is announced at one launch only', async () => {
     const { adapters } = await renderApp();
 

@@ -9,7 +9,7 @@ import { flushOutbox } from '../sync/flushOutbox.js';
 export function createMembershipActions({ backend, database }) {
   async function changeMembership(callFunction, request) {
     // The user may be about to lose access to the couple that the outbox belongs to.
-    await flushOutbox(database);
+    await flushOutbox(database.store);
     await callFunction(request);
   }
 

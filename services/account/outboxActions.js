@@ -1,9 +1,8 @@
 import { parseDocumentPath } from '../../domain/documentPaths.js';
 import { createPendingEntry, createSyncedEntry, isPurged } from '../../domain/merge.js';
 import { assignAuthor } from '../../domain/recordAuthor.js';
-import { flushOutbox } from '../sync/flushOutbox.js';
 
-/** Returns what the user can do about unsent entries. Only `flushOutbox` needs a connection. */
+/** Returns what the user can do about unsent entries. None of it needs a connection. */
 export function createOutboxActions({ database, createId }) {
   const { userId } = database.store.getState();
 
@@ -25,8 +24,6 @@ export function createOutboxActions({ database, createId }) {
   }
 
   return {
-    flushOutbox: () => flushOutbox(database),
-
     /** Uploads a failed entry again, as a new record if the server has purged the original. */
     retryFailedEntry: (path) =>
       changeFailedEntry(path, (entry) =>

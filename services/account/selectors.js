@@ -79,9 +79,15 @@ export function selectIsOffline(state) {
   return !state.isDeviceOnline || !state.isServerReachable;
 }
 
+/** Returns whether the server is still moving or copying records after a membership change. */
+export function selectIsTransferringRecords(state) {
+  return Boolean(selectCouple(state)?.jobId);
+}
+
 /** Returns whether this phone is still receiving the couple's records for the first time. */
 export function selectIsDownloading(state) {
   const coupleId = selectCoupleId(state);
   const hasCursor = (collection) => state.cursors.get(buildCollectionPath(coupleId, collection));
-  return !selectIsOffline(state) && !COLLECTIONS.every(hasCursor);
+  const isIncomplete = !COLLECTIONS.every(hasCursor) || selectIsTransferringRecords(state);
+  return isIncomplete && !selectIsOffline(state);
 }

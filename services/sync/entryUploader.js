@@ -2,6 +2,7 @@ import { isRejectionError } from '../../api/backendErrors.js';
 import { parseDocumentPath } from '../../domain/documentPaths.js';
 import { pickClientFields } from '../../domain/merge.js';
 import { applyAcknowledgement, applyRejection } from '../../domain/uploadOutcome.js';
+import { selectIsTransferringRecords } from '../account/selectors.js';
 import { commitMerges } from './storeServerDocuments.js';
 
 /**
@@ -50,11 +51,13 @@ export function createEntryUploader({ backend, database, refreshMembership }) {
     const upload = { path, collection, sentFields: pickClientFields(collection, document) };
     // An update fails on a missing document, so an edit cannot bring back a purged record.
     const writeDocument = existsOnServer ? backend.updateDocument : backend.createDocument;
+    // The rules refuse an edit of the former partner's record until the server has copied it.
+    const isRejectionFinal = !selectIsTransferringRecords(database.store.getState());
 
     try {
       await writeDocument(path, upload.sentFields);
     } catch (error) {
-      if (isRejectionError(error)) {
+      if (isRejectionError(error) && isRejectionFinal) {
         return storeRejection(upload);
       }
       throw error;

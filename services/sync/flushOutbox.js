@@ -7,7 +7,7 @@ const STALL_TIMEOUT_MS = 15_000;
  * Resolves once no entry is pending; failed entries stay in the outbox. A long upload may take any
  * time, but 15 s without progress rejects with the transient code `deadline-exceeded`.
  */
-export function flushOutbox({ store }) {
+export function flushOutbox(store) {
   return new Promise((resolve, reject) => {
     let previousCount = null;
     let stallTimer = null;

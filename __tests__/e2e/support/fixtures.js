@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { expect, test as baseTest } from '@playwright/test';
-import { seedCouple } from '../../../dev/sampleData/seedCouple.js';
 import { toCalendarDate } from '../../../utils/calendarDate.js';
+import { seedTestCouple } from '../../emulator/support/serverData.js';
 import { createLogin } from '../../support/createLogin.js';
 
 export { createLogin, expect };
@@ -9,21 +8,14 @@ export { createLogin, expect };
 // Chromium logs every refused or offline request, which tests cause on purpose.
 const NETWORK_MESSAGE_PATTERN = /Failed to load resource|Could not reach Cloud Firestore backend/;
 
-/**
- * Seeds a couple for `names`. `buildRecords({ today, memberIds })` returns its records by collection.
- * Resolves with `{ coupleId, logins }`.
- */
-export async function createSeededCouple({
-  names = ['Jiwoo', 'Minjun'],
-  startDate,
-  buildRecords,
-} = {}) {
+/** Like seedTestCouple, for a couple whose dates are relative to the browser's real clock. */
+export function createSeededCouple({ names, startDate, buildRecords } = {}) {
   const today = toCalendarDate(Date.now());
-  const coupleId = randomUUID();
-  const logins = names.map(createLogin);
-  const records = buildRecords?.({ today, memberIds: logins.map(({ id }) => id) });
-  await seedCouple({ coupleId, logins, startDate: startDate ?? today, records });
-  return { coupleId, logins };
+  return seedTestCouple({
+    names,
+    startDate: startDate ?? today,
+    records: (memberIds) => buildRecords?.({ today, memberIds }),
+  });
 }
 
 export const test = baseTest.extend({

@@ -5,13 +5,24 @@ import { seedCouple } from '../../../dev/sampleData/seedCouple.js';
 import { buildCollectionPath } from '../../../domain/documentPaths.js';
 import { createLogin } from '../../support/createLogin.js';
 
-export { createLogin };
-
-/** Seeds a couple for `names`, with `records` by collection. Resolves with `{ coupleId, logins }`. */
-export async function seedTestCouple({ names = ['Jiwoo', 'Minjun'], records } = {}) {
+/**
+ * Seeds a couple for `names`. `records` holds its records by collection, or is a function of the
+ * member ids that returns them. Resolves with `{ coupleId, logins }`.
+ */
+export async function seedTestCouple({
+  names = ['Jiwoo', 'Minjun'],
+  startDate = '2025-05-08',
+  records,
+} = {}) {
   const coupleId = randomUUID();
   const logins = names.map(createLogin);
-  await seedCouple({ coupleId, logins, startDate: '2025-05-08', records });
+  const memberIds = logins.map(({ id }) => id);
+  await seedCouple({
+    coupleId,
+    logins,
+    startDate,
+    records: typeof records === 'function' ? records(memberIds) : records,
+  });
   return { coupleId, logins };
 }
 

@@ -16,6 +16,7 @@ import {
   selectRecordsById,
 } from '../../../services/account/selectors.js';
 import { createSession } from '../../../services/session.js';
+import { flushOutbox } from '../../../services/sync/flushOutbox.js';
 import { createFakeConnectivity } from '../../support/createFakeConnectivity.js';
 import { createMemoryStorage } from '../../support/createMemoryStorage.js';
 import { waitUntil } from './waitUntil.js';
@@ -75,6 +76,7 @@ export async function startPhone(
     getState: () => phone.account.store.getState(),
     listRecords: (collection) => selectRecords(phone.getState(), collection),
     getRecord: (collection, id) => selectRecordsById(phone.getState(), collection).get(id),
+    flushOutbox: () => flushOutbox(phone.account.store),
     waitForDownload: () => waitUntil(() => phone.account && hasDownloaded(phone.getState())),
 
     async goOffline() {

@@ -30,3 +30,20 @@ test('restorable records exclude live and expired ones, and start with the lates
     { collection: 'places', record: place, daysLeft: 1 },
   ]);
 });
+
+test.each([
+  [{}, 0],
+  [{ note: 'Ask for the counter' }, 1],
+  [{ status: 'visited', visitedAt: '2026-01-10' }, 1],
+  [{ michelinId: 'other-entry' }, 1],
+])(
+  'a deleted copy of a Michelin wish with %j gives %i restorable records',
+  (fields, expectedCount) => {
+    const wish = createPlace({ status: 'wish', visitedAt: null, note: '', michelinId: 'mingles' });
+    const deletedCopy = { ...wish, ...fields, id: 'copy', deleted: true, updatedAt: NOW_MS };
+
+    const records = listRestorableRecords({ places: indexById([wish, deletedCopy]) }, NOW_MS);
+
+    expect(records).toHaveLength(expectedCount);
+  },
+);

@@ -43,6 +43,17 @@ test('a new phone is downloading until every collection has answered', async () 
   expect(selectIsDownloading(restartedPhone.getState())).toBe(false);
 });
 
+test('a phone is downloading until the server has moved the records of its couple', async () => {
+  seedFakeCouple(server, { couple: { jobId: 'job-1' } });
+  const phone = await startFakePhone(server);
+  expect(selectIsDownloading(phone.getState())).toBe(true);
+
+  seedFakeCouple(server, { couple: { jobId: null } });
+  await flushPromises();
+
+  expect(selectIsDownloading(phone.getState())).toBe(false);
+});
+
 test('a change that could not be stored is downloaded again', async () => {
   const phone = await startFakePhone(server);
   const editedPlace = { ...PLACE, name: 'Edited', updatedAt: PLACE.updatedAt + 1 };

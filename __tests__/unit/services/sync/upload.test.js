@@ -1,7 +1,9 @@
 import { range } from 'es-toolkit/math';
 import { buildRecordPath } from '../../../../domain/documentPaths.js';
+import { flushOutbox } from '../../../../services/sync/flushOutbox.js';
 import { createBackendError } from '../../../support/createFakeServer.js';
 import { COUPLE_ID, createPlace } from '../../../support/recordFactories.js';
+import { seedFakeCouple } from '../../../support/seedFakeCouple.js';
 import {
   createSeededServer,
   flushPromises,
@@ -76,6 +78,17 @@ test('a rejected write whose read is denied too stays pending', async () => {
   expect(getStatus()).toBe('pending');
 });
 
+test('a write that is refused while the server copies records is retried', async () => {
+  seedFakeCouple(server, { couple: { jobId: 'job-1' } });
+  await flushPromises();
+  rejectNextCall('updateDocument', 'permission-denied');
+  await editPlace();
+
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(getServerName()).toBe('Edited');
+});
+
 test('the deletion of a purged record is dropped instead of failing', async () => {
   server.versions.delete(PLACE_PATH);
 
@@ -128,7 +141,7 @@ describe('a refused edit', () => {
   });
 
   test('does not hold up flushOutbox', async () => {
-    await expect(phone.account.flushOutbox()).resolves.toBeUndefined();
+    await expect(flushOutbox(phone.account.store)).resolves.toBeUndefined();
   });
 });
 
@@ -157,7 +170,7 @@ describe('an upload that gets no answer', () => {
   });
 
   test('makes flushOutbox reject after 15 s', async () => {
-    const flushError = phone.account.flushOutbox().catch((error) => error);
+    const flushError = flushOutbox(phone.account.store).catch((error) => error);
 
     await jest.advanceTimersByTimeAsync(15_000);
 
