@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { appearance } from './appearance.js';
 import { connectivity } from './connectivity.js';
 import { DatePicker } from './DatePicker.js';
 import { location } from './location.js';
@@ -8,6 +9,7 @@ import { sharing } from './sharing.js';
 
 /** The native adapters that need no project settings. */
 export const deviceAdapters = {
+  appearance,
   connectivity,
   DatePicker,
   location,

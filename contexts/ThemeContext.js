@@ -1,15 +1,21 @@
 import { memoize } from 'es-toolkit/function';
-import { createContext, use } from 'react';
+import { createContext, use, useEffect } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { DARK_THEME, LIGHT_THEME } from '../constants/theme.js';
+import { useAdapters } from './AdaptersContext.js';
 import { usePreference } from './PreferencesContext.js';
 
 export const ThemeContext = createContext(LIGHT_THEME);
 
 export function ThemeProvider({ children }) {
+  const { appearance } = useAdapters();
   const systemScheme = useColorScheme();
   const [preference] = usePreference('theme');
   const scheme = preference === 'system' ? systemScheme : preference;
+
+  useEffect(() => {
+    appearance.setTheme(preference);
+  }, [appearance, preference]);
 
   return (
     <ThemeContext value={scheme === 'dark' ? DARK_THEME : LIGHT_THEME}>{children}</ThemeContext>

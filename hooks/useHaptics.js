@@ -1,6 +1,14 @@
 import * as Haptics from 'expo-haptics';
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
 import { useAdapters } from '../contexts/AdaptersContext.js';
+
+// On Android selectionAsync vibrates for 50 ms, which merges quick ticks into one buzz.
+function playTick() {
+  return Platform.OS === 'android'
+    ? Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Clock_Tick)
+    : Haptics.selectionAsync();
+}
 
 export function useHaptics() {
   const { reportError } = useAdapters().crashReporter;
@@ -8,7 +16,7 @@ export function useHaptics() {
   return useMemo(
     () => ({
       playSelection() {
-        Haptics.selectionAsync().catch(reportError);
+        playTick().catch(reportError);
       },
       playSuccess() {
         Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success).catch(reportError);

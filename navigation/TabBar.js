@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../components/base/Icon.js';
+import { TabList } from '../components/base/TabList.js';
 import { Text } from '../components/base/Text.js';
 import { Touchable } from '../components/base/Touchable.js';
 import { RADII, SIZES, SPACING } from '../constants/theme.js';
@@ -65,11 +66,11 @@ export function TabBar({ state, navigation }) {
   return (
     <View style={[styles.container, { bottom }]}>
       {state.routes[state.index].name !== 'Map' && <PageFade barOffset={bottom} />}
-      <View role="tablist" style={styles.bar}>
+      <TabList style={styles.bar}>
         {tabButtons.slice(0, 2)}
         <View style={styles.gap} />
         {tabButtons.slice(2)}
-      </View>
+      </TabList>
       <View style={styles.addButtonRing}>
         <Touchable
           aria-label={t('tabs.addPlace')}

@@ -1,22 +1,35 @@
 import '../support/mockDeviceModules.js';
 import NetInfo from '@react-native-community/netinfo';
-import { render, screen } from '@testing-library/react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import * as Location from 'expo-location';
 import { shareAsync } from 'expo-sharing';
-import { NativeModules, Platform } from 'react-native';
+import { Appearance, NativeModules, Platform } from 'react-native';
 import { deviceAdapters } from '../../adapters/deviceAdapters.js';
 import { emitAppState } from '../support/emitAppState.js';
 
+jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn(() => true) }));
 jest.mock('expo-document-picker');
 jest.mock('expo-location');
 jest.mock('expo-sharing');
 
-const { connectivity, location, maps, sharing } = deviceAdapters;
+const { appearance, connectivity, location, maps, sharing } = deviceAdapters;
 
 beforeEach(() => {
   jest.clearAllMocks();
+});
+
+test.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])('the theme %s sets the native color scheme %s', (theme, expectedScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+  appearance.setTheme(theme);
+
+  expect(setColorScheme).toHaveBeenCalledWith(expectedScheme);
 });
 
 describe('connectivity', () => {
@@ -84,6 +97,24 @@ describe('maps', () => {
 
   test('MapView renders the native map view', () => {
     render(<maps.MapView testID="map" />);
+
+    expect(screen.getByTestId('map')).toBeOnTheScreen();
+  });
+
+  test('only Android unmounts a map that loses focus before it is ready', () => {
+    useIsFocused.mockReturnValueOnce(false);
+
+    render(<maps.MapView testID="map" />);
+
+    expect(screen.queryAllByTestId('map')).toHaveLength(Platform.OS === 'android' ? 0 : 1);
+  });
+
+  test('a ready map stays mounted when it loses focus', () => {
+    render(<maps.MapView testID="map" />);
+    fireEvent(screen.getByTestId('map'), 'mapReady');
+    useIsFocused.mockReturnValueOnce(false);
+
+    screen.rerender(<maps.MapView testID="map" />);
 
     expect(screen.getByTestId('map')).toBeOnTheScreen();
   });

@@ -212,6 +212,7 @@ describe('cards and sheets', () => {
   test.each([
     ['a press on the map closes', undefined, 0],
     ['a press that bubbled from the marker keeps', 'marker-press', 1],
+    ['a press that bubbled from a polygon keeps', 'polygon-press', 1],
   ])('%s the card', async (_title, action, expectedCardCount) => {
     await renderMap([createPlace()]);
     await pressMarker(PLACE_NAME);

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
+import { Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { listDongCodes } from '../../domain/areas/areaCatalog.js';
 import { buildCollectionPath } from '../../domain/documentPaths.js';
@@ -109,7 +110,10 @@ test.each([
 
 test('the wheel plays a haptic tick for each segment that passes', async () => {
   await openRoulette();
-  const selectionSpy = jest.spyOn(Haptics, 'selectionAsync');
+  const selectionSpy = jest.spyOn(
+    Haptics,
+    Platform.select({ ios: 'selectionAsync', android: 'performAndroidHapticsAsync' }),
+  );
 
   await spinWheel();
 

@@ -31,6 +31,7 @@ DatePicker.isDialog = true;
 export function createTestAdapters() {
   const { lat, lng } = LOCATIONS.yeonnam;
   return {
+    appearance: { setTheme: jest.fn() },
     DatePicker,
     maps: createMaps(),
     connectivity: createFakeConnectivity(),

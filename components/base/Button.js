@@ -9,7 +9,6 @@ const VARIANT_COLORS = {
   primary: { background: 'primary', foreground: 'onPrimary' },
   secondary: { background: 'tint', foreground: 'link' },
   destructive: { background: 'destructive', foreground: 'onPrimary' },
-  secondaryDestructive: { background: 'dangerTint', foreground: 'danger' },
   onPrimary: { background: 'onPrimary', foreground: 'primaryDeep' },
   text: { background: null, foreground: 'link' },
 };

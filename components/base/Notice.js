@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { RADII, SPACING } from '../../constants/theme.js';
 import { createThemedStyles } from '../../contexts/ThemeContext.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 
@@ -8,6 +9,7 @@ import { Text } from './Text.js';
 export function Notice({ message, icon, isError, children }) {
   const styles = useStyles();
   const defaultIcon = isError ? 'alert-circle' : 'information-circle';
+  useAnnouncement(isError && message);
 
   return (
     <View role="alert" style={[styles.notice, isError && styles.error]}>

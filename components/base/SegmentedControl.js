@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { RADII, SIZES, SPACING } from '../../constants/theme.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
+import { TabList } from './TabList.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
@@ -22,11 +23,7 @@ export function SegmentedControl({ label, options, value, onChange, variant = 's
   const segmentStyle = options.length === 2 ? styles.equalSegment : styles.fittedSegment;
 
   return (
-    <View
-      role="tablist"
-      aria-label={label}
-      style={[styles.track, { backgroundColor: colors[track] }, style]}
-    >
+    <TabList aria-label={label} style={[styles.track, { backgroundColor: colors[track] }, style]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -46,7 +43,7 @@ export function SegmentedControl({ label, options, value, onChange, variant = 's
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

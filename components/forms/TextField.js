@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { MAX_FONT_SCALE, RADII, SPACING, TYPOGRAPHY } from '../../constants/theme.js';
 import { createThemedStyles, useTheme } from '../../contexts/ThemeContext.js';
@@ -8,6 +9,7 @@ import { FieldError } from './FieldError.js';
 
 /** A TextInput in the app's typeface and colours, without a border. */
 export function ThemedTextInput({ style, ...props }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   return (
@@ -16,6 +18,8 @@ export function ThemedTextInput({ style, ...props }) {
       placeholderTextColor={colors.muted}
       cursorColor={colors.link}
       keyboardAppearance={isDark ? 'dark' : 'light'}
+      // iOS adds this button above a number pad, and labels it in English by default.
+      inputAccessoryViewButtonLabel={t('actions.done')}
       style={[styles.input, style]}
       {...props}
     />
@@ -27,7 +31,7 @@ export function ThemedTextInput({ style, ...props }) {
  * maxLength, because both interrupt Hangul composition. To replace its text from code, set the
  * form value and change this component's `key`.
  */
-export function TextField({ control, name, label, inputStyle, ...inputProps }) {
+export function TextField({ control, name, label, ...inputProps }) {
   const styles = useStyles();
   const {
     field: { ref, value, onChange, onBlur },
@@ -58,7 +62,6 @@ export function TextField({ control, name, label, inputStyle, ...inputProps }) {
           inputProps.multiline && styles.multiline,
           isFocused && styles.focused,
           error && styles.invalid,
-          inputStyle,
         ]}
         {...inputProps}
       />

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { Keyboard } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useBottomInset } from '../../hooks/useBottomInset.js';
 
@@ -11,6 +12,7 @@ export function ListContent({ contentContainerStyle, ...props }) {
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       contentContainerStyle={{
         paddingTop: SPACING.md,

@@ -1,8 +1,9 @@
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/theme.js';
 import { createThemedStyles } from '../../contexts/ThemeContext.js';
 import { SyncBanner } from '../sync/SyncBanner.js';
+import { KeyboardAvoidingPage } from './KeyboardAvoidingPage.js';
 
 /** A page: `header`, the sync banner, the content, and a `footer` that stays above the keyboard. */
 export function Screen({ header, footer, children }) {
@@ -10,15 +11,14 @@ export function Screen({ header, footer, children }) {
   const { bottom } = useSafeAreaInsets();
 
   return (
-    // The keyboard covers the home bar, so the offset cancels the padding that clears it.
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.screen}>
+    <KeyboardAvoidingPage style={styles.screen}>
       {header}
       <SyncBanner style={styles.banner} />
       <View style={styles.content}>{children}</View>
       {footer && (
         <View style={[styles.footer, { paddingBottom: bottom + SPACING.md }]}>{footer}</View>
       )}
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingPage>
   );
 }
 

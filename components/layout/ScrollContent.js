@@ -1,13 +1,13 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useBottomInset } from '../../hooks/useBottomInset.js';
+import { KeyboardAwareScrollView } from './KeyboardAwareScrollView.js';
 
 /** The scrolling content of a Screen, with page margins and a gap between its children. */
 export function ScrollContent({ contentContainerStyle, ...props }) {
   const paddingBottom = useBottomInset() + SPACING.lg;
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <KeyboardAwareScrollView
       contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}
       {...props}
     />

@@ -12,7 +12,6 @@ export function Dialog({ illustration, title, message, actions, onClose, childre
       <View style={styles.card}>
         <ScrollView
           tabIndex={0}
-          keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}
         >

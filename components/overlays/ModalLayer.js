@@ -1,11 +1,12 @@
 import { Portal } from '@gorhom/portal';
 import { BlurView } from 'expo-blur';
-import { useEffect } from 'react';
-import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
+import { useEffect, useId } from 'react';
+import { Keyboard, Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useOverlayState } from '../../contexts/OverlayContext.js';
 import { createThemedStyles } from '../../contexts/ThemeContext.js';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton.js';
+import { KeyboardAvoidingPage } from '../layout/KeyboardAvoidingPage.js';
 
 /**
  * Shows `children` above the dimmed app while mounted. It is a portal rather than a native Modal,
@@ -15,6 +16,8 @@ import { useAndroidBackButton } from '../../hooks/useAndroidBackButton.js';
 export function ModalLayer({ label, onClose, style, children }) {
   const styles = useStyles();
   const registerModal = useOverlayState((state) => state.registerModal);
+  // The portal host sets no keys, so a layer would otherwise inherit the state of the one it replaces.
+  const layerKey = useId();
   useAndroidBackButton(onClose);
 
   useEffect(() => {
@@ -25,6 +28,7 @@ export function ModalLayer({ label, onClose, style, children }) {
   return (
     <Portal>
       <Animated.View
+        key={layerKey}
         role="dialog"
         aria-modal
         aria-label={label}
@@ -40,9 +44,7 @@ export function ModalLayer({ label, onClose, style, children }) {
           onPress={() => onClose()}
           style={[StyleSheet.absoluteFill, styles.scrim]}
         />
-        <KeyboardAvoidingView behavior="padding" style={[styles.content, style]}>
-          {children}
-        </KeyboardAvoidingView>
+        <KeyboardAvoidingPage style={[styles.content, style]}>{children}</KeyboardAvoidingPage>
       </Animated.View>
     </Portal>
   );

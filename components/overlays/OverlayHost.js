@@ -1,6 +1,7 @@
 import { PortalProvider } from '@gorhom/portal';
 import { StyleSheet, View } from 'react-native';
 import { useOverlayState } from '../../contexts/OverlayContext.js';
+import { KeyboardAvoidingPage } from '../layout/KeyboardAvoidingPage.js';
 import { Toast } from './Toast.js';
 
 function CurrentDialog() {
@@ -25,11 +26,15 @@ export function OverlayHost({ children }) {
         </View>
         <CurrentDialog />
       </PortalProvider>
-      <CurrentToast />
+      {/* Always mounted, so that a toast clears a keyboard that is already open. */}
+      <KeyboardAvoidingPage style={[StyleSheet.absoluteFill, styles.toastLayer]}>
+        <CurrentToast />
+      </KeyboardAvoidingPage>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
+  toastLayer: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
 });

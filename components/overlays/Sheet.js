@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { RADII, SPACING } from '../../constants/theme.js';
 import { createThemedStyles } from '../../contexts/ThemeContext.js';
 import { IconButton } from '../base/IconButton.js';
 import { Text } from '../base/Text.js';
+import { KeyboardAwareScrollView } from '../layout/KeyboardAwareScrollView.js';
 import { ModalLayer } from './ModalLayer.js';
 
 const ENTRY_DISTANCE = 80;
@@ -59,14 +60,13 @@ function SheetPanel({ title, subtitle, footer, onClose, children }) {
           </View>
         </View>
       </GestureDetector>
-      <ScrollView
+      <KeyboardAwareScrollView
         tabIndex={0}
-        keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
         contentContainerStyle={styles.content}
       >
         {children}
-      </ScrollView>
+      </KeyboardAwareScrollView>
       {footer && <View style={styles.footer}>{footer}</View>}
     </Animated.View>
   );

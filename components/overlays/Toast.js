@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { RADII, SIZES, SPACING } from '../../constants/theme.js';
 import { createThemedStyles } from '../../contexts/ThemeContext.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useTabBarOffset } from '../../hooks/useBottomInset.js';
 import { Icon } from '../base/Icon.js';
 import { Text } from '../base/Text.js';
@@ -16,12 +16,12 @@ export function Toast({ message, icon = 'checkmark-circle', isError, action, onH
   const styles = useStyles();
   const marginBottom = useTabBarOffset() + SIZES.tabBar + SPACING.xxl;
   const durationMs = action || isError ? LONG_DURATION_MS : SHORT_DURATION_MS;
+  useAnnouncement(message);
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
     const timer = setTimeout(onHide, durationMs);
     return () => clearTimeout(timer);
-  }, [message, durationMs, onHide]);
+  }, [durationMs, onHide]);
 
   function runAction() {
     onHide();
@@ -29,31 +29,28 @@ export function Toast({ message, icon = 'checkmark-circle', isError, action, onH
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
-      <Animated.View
-        role="status"
-        entering={FadeIn.duration(160)}
-        exiting={FadeOut.duration(120)}
-        style={[styles.toast, { marginBottom }]}
-      >
-        <Icon name={isError ? 'alert-circle' : icon} color="inverseLink" style={styles.passive} />
-        <Text variant="captionStrong" color="onInverse" style={[styles.message, styles.passive]}>
-          {message}
-        </Text>
-        {action && (
-          <Touchable onPress={runAction} style={styles.action}>
-            <Text variant="bodyStrong" color="inverseLink">
-              {action.label}
-            </Text>
-          </Touchable>
-        )}
-      </Animated.View>
-    </KeyboardAvoidingView>
+    <Animated.View
+      role="status"
+      entering={FadeIn.duration(160)}
+      exiting={FadeOut.duration(120)}
+      style={[styles.toast, { marginBottom }]}
+    >
+      <Icon name={isError ? 'alert-circle' : icon} color="inverseLink" style={styles.passive} />
+      <Text variant="captionStrong" color="onInverse" style={[styles.message, styles.passive]}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable onPress={runAction} style={styles.action}>
+          <Text variant="bodyStrong" color="inverseLink">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Animated.View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  layer: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
   toast: {
     minHeight: SIZES.button,
     flexDirection: 'row',

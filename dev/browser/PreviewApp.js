@@ -6,6 +6,7 @@ import { consoleCrashReporter } from '../shared/consoleCrashReporter.js';
 import { testIdentityProvider, TestLoginChooser } from '../shared/TestLoginChooser.js';
 import { MapView } from './map/MapView.js';
 import { Marker, Polygon } from './map/overlays.js';
+import { appearance } from './standIns/appearance.js';
 import { connectivity } from './standIns/connectivity.js';
 import { DatePicker } from './standIns/DatePicker.js';
 import { createFirebase } from './standIns/firebase.js';
@@ -26,6 +27,7 @@ function PhoneInsetsProvider({ children }) {
 function createAdapters() {
   const { hostname, port } = window.location;
   return {
+    appearance,
     connectivity,
     crashReporter: consoleCrashReporter,
     DatePicker,

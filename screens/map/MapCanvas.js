@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BaseMap } from '../../components/map/BaseMap.js';
 import { useBottomInset } from '../../hooks/useBottomInset.js';
@@ -8,6 +9,16 @@ import { AreaOverlays, SelectedAreaOutline } from './AreaOverlays.js';
 import { MAP_HEADER_HEIGHT } from './MapHeader.js';
 import { PinOverlays } from './PinOverlays.js';
 import { useMarkers } from './useMarkers.js';
+
+/** Returns the edges of the map that the header and the tab bar cover. */
+function useMapPadding() {
+  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  // On iOS mapPadding sets layoutMargins, to which UIKit adds the safe area.
+  return Platform.OS === 'ios'
+    ? { top: MAP_HEADER_HEIGHT, right: 0, bottom: bottomInset - insets.bottom, left: 0 }
+    : { top: insets.top + MAP_HEADER_HEIGHT, right: 0, bottom: bottomInset, left: 0 };
+}
 
 /** The street map with the couple's territory and pins. Other props go to the MapView. */
 export function MapCanvas({
@@ -21,16 +32,8 @@ export function MapCanvas({
 }) {
   const navigation = useNavigation();
   const { playSelection } = useHaptics();
-  const top = useSafeAreaInsets().top + MAP_HEADER_HEIGHT;
-  const bottom = useBottomInset();
+  const mapPadding = useMapPadding();
   const markers = useMarkers(viewport, selection?.pin?.id);
-
-  function handlePress({ nativeEvent }) {
-    // A marker's press event bubbles up to the map.
-    if (nativeEvent.action !== 'marker-press') {
-      onPressLocation(fromCoordinate(nativeEvent.coordinate));
-    }
-  }
 
   function handleMarkerPress({ nativeEvent }) {
     const marker = markers.find(({ id }) => id === nativeEvent.id);
@@ -49,8 +52,8 @@ export function MapCanvas({
   return (
     <BaseMap
       testID="territory-map"
-      mapPadding={{ top, right: 0, bottom, left: 0 }}
-      onPress={handlePress}
+      mapPadding={mapPadding}
+      onPress={({ nativeEvent }) => onPressLocation(fromCoordinate(nativeEvent.coordinate))}
       onMarkerPress={handleMarkerPress}
       onLongPress={handleLongPress}
       {...mapProps}

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { AreaTile } from '../../components/areas/AreaOutline.js';
 import { Button } from '../../components/base/Button.js';
@@ -11,6 +11,7 @@ import { BaseMap } from '../../components/map/BaseMap.js';
 import { LocationProblemNotice } from '../../components/places/LocationProblemNotice.js';
 import { SPACING } from '../../constants/theme.js';
 import { useAdapters } from '../../contexts/AdaptersContext.js';
+import { createThemedStyles } from '../../contexts/ThemeContext.js';
 import { resolveArea } from '../../domain/areas/resolveArea.js';
 import { getLocationRegion } from '../../domain/places/pickerRegion.js';
 import { useBottomInset } from '../../hooks/useBottomInset.js';
@@ -18,19 +19,24 @@ import { useCurrentLocation } from '../../hooks/useCurrentLocation.js';
 import { useFormatPlace } from '../../hooks/useFormatPlace.js';
 import { fromCoordinate } from '../../utils/mapRegion.js';
 import { SelectedAreaOutline } from '../map/AreaOverlays.js';
-import { FloatingCard } from '../map/FloatingCard.js';
 import { CenterPin } from './CenterPin.js';
 import { ClaimHint } from './ClaimHint.js';
 
 const MOVE_DURATION_MS = 250;
 
-function PinAreaCard({ location, status, onConfirm }) {
+/**
+ * Lies below the map, not over it. That keeps the map's legal notice visible, and keeps the map out
+ * of the safe area inset, which would move the centre of Apple's region away from the pin.
+ */
+function PinFooter({ location, status, onConfirm }) {
   const { t } = useTranslation('placeForm');
   const { formatPlaceArea } = useFormatPlace();
+  const styles = useStyles();
+  const paddingBottom = useBottomInset() + SPACING.md;
   const area = resolveArea(location);
 
   return (
-    <FloatingCard style={styles.card}>
+    <View style={[styles.footer, { paddingBottom }]}>
       <ListRow
         aria-live="polite"
         leading={area.dongCode ? <AreaTile areaCode={area.dongCode} /> : <IconTile icon="earth" />}
@@ -39,7 +45,7 @@ function PinAreaCard({ location, status, onConfirm }) {
         <ClaimHint area={area} status={status} />
       </ListRow>
       <Button label={t('picker.confirm')} onPress={() => onConfirm(location)} />
-    </FloatingCard>
+    </View>
   );
 }
 
@@ -47,7 +53,7 @@ function PinAreaCard({ location, status, onConfirm }) {
 export function PinPicker({ region, category, status, onRegionSettled, onConfirm }) {
   const { t } = useTranslation('placeForm');
   const isMapAvailable = useAdapters().maps.isAvailable;
-  const bottomInset = useBottomInset();
+  const styles = useStyles();
   const moveDurationMs = useReducedMotion() ? 0 : MOVE_DURATION_MS;
   const { requestLocation, isLocating, problem, clearProblem } = useCurrentLocation();
   const mapRef = useRef(null);
@@ -76,53 +82,58 @@ export function PinPicker({ region, category, status, onRegionSettled, onConfirm
   }
 
   return (
-    <View style={styles.container}>
-      <BaseMap
-        ref={mapRef}
-        testID="pin-map"
-        initialRegion={region}
-        onRegionChange={(nextRegion) => setPinLocation(fromCoordinate(nextRegion))}
-        onRegionChangeComplete={settleRegion}
-        onPress={({ nativeEvent }) => moveToRegion({ ...region, ...nativeEvent.coordinate })}
-      >
-        {settledDongCode && <SelectedAreaOutline areaCode={settledDongCode} />}
-      </BaseMap>
-      {isMapAvailable && <CenterPin category={category} isWish={status === 'wish'} />}
-      <View style={styles.topControls}>
-        {problem || isFixApproximate ? (
-          <LocationProblemNotice
-            problem={problem ?? 'approximate'}
-            onRetry={moveToCurrentLocation}
-          />
-        ) : (
-          <IconButton
-            variant="floating"
-            icon="locate"
-            label={t('location.useCurrent')}
-            disabled={isLocating}
-            onPress={moveToCurrentLocation}
-            style={styles.locateButton}
-          />
-        )}
+    <>
+      <View style={styles.map}>
+        <BaseMap
+          ref={mapRef}
+          testID="pin-map"
+          initialRegion={region}
+          onRegionChange={(nextRegion) => setPinLocation(fromCoordinate(nextRegion))}
+          onRegionChangeComplete={settleRegion}
+          onPress={({ nativeEvent }) => moveToRegion({ ...region, ...nativeEvent.coordinate })}
+        >
+          {settledDongCode && <SelectedAreaOutline areaCode={settledDongCode} />}
+        </BaseMap>
+        {isMapAvailable && <CenterPin category={category} isWish={status === 'wish'} />}
+        <View style={styles.topControls}>
+          {problem || isFixApproximate ? (
+            <LocationProblemNotice
+              problem={problem ?? 'approximate'}
+              onRetry={moveToCurrentLocation}
+            />
+          ) : (
+            <IconButton
+              variant="floating"
+              icon="locate"
+              label={t('location.useCurrent')}
+              disabled={isLocating}
+              onPress={moveToCurrentLocation}
+              style={styles.locateButton}
+            />
+          )}
+        </View>
       </View>
-      <View style={[styles.bottomControls, { bottom: bottomInset + SPACING.sm }]}>
-        <PinAreaCard location={pinLocation} status={status} onConfirm={onConfirm} />
-      </View>
-    </View>
+      <PinFooter location={pinLocation} status={status} onConfirm={onConfirm} />
+    </>
   );
 }
 
-const OVERLAY_STYLE = {
-  position: 'absolute',
-  left: SPACING.page,
-  right: SPACING.page,
-  pointerEvents: 'box-none',
-};
-
-const styles = StyleSheet.create({
-  container: { flex: 1 },
-  topControls: { ...OVERLAY_STYLE, top: SPACING.md },
-  bottomControls: OVERLAY_STYLE,
+const useStyles = createThemedStyles(({ colors }) => ({
+  map: { flex: 1 },
+  topControls: {
+    position: 'absolute',
+    top: SPACING.md,
+    left: SPACING.page,
+    right: SPACING.page,
+    pointerEvents: 'box-none',
+  },
   locateButton: { alignSelf: 'flex-end' },
-  card: { gap: SPACING.sm, paddingTop: SPACING.sm },
-});
+  footer: {
+    gap: SPACING.sm,
+    paddingTop: SPACING.sm,
+    paddingHorizontal: SPACING.page,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '../../components/base/SegmentedControl.js';
 import { SearchField } from '../../components/forms/SearchField.js';
 import { Header } from '../../components/layout/Header.js';
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton.js';
 
 const SEGMENTS = ['visited', 'wishlist', 'ourMichelin', 'realMichelin'];
 
@@ -22,6 +24,8 @@ export function PlacesHeader({
     setIsSearchOpen(false);
     onChangeQuery('');
   }
+
+  useAndroidBackButton(closeSearch, useIsFocused() && isSearchOpen);
 
   const searchAction = isSearchOpen
     ? { icon: 'close', label: t('search.close'), onPress: closeSearch }

@@ -1,0 +1,5 @@
+export const appearance = {
+  setTheme(theme) {
+    document.body.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+  },
+};
