@@ -2,7 +2,7 @@ import { countBy, sortBy, uniqBy } from 'es-toolkit/array';
 import { memoize, once } from 'es-toolkit/function';
 import { computeDistanceMeters } from '../../utils/geometry.js';
 import { formatAreaName, formatAreaParents } from '../areas/areaLabels.js';
-import { toInitials, toKeystrokes, toSearchKey } from '../search/searchKey.js';
+import { toInitials, toKeystrokes, toWordKeys } from '../search/searchKey.js';
 import { isEntryVisited } from './entryVenues.js';
 import { getEntryDongCode, MICHELIN_ENTRIES } from './michelinEntries.js';
 
@@ -53,7 +53,7 @@ function matchesEntryFilters(entry, entryVenue, filters) {
 
 /** Lists the entries that pass `filters` and have each word of `query` in a name, cuisine or area. */
 export function filterEntries({ filters, query, entryVenues }) {
-  const wordKeys = query.split(/\s+/).map(toSearchKey).filter(Boolean);
+  const wordKeys = toWordKeys(query);
   return MICHELIN_ENTRIES.filter(
     (entry) =>
       matchesEntryFilters(entry, entryVenues.get(entry.id), filters) &&

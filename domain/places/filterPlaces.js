@@ -1,8 +1,7 @@
 import { memoize } from 'es-toolkit/function';
 import { getArea } from '../areas/areaCatalog.js';
-import { toSearchKey } from '../search/searchKey.js';
+import { toSearchKey, toWordKeys } from '../search/searchKey.js';
 
-const WHITESPACE_PATTERN = /\s+/;
 // No search key contains it, so a match cannot span two fields.
 const FIELD_SEPARATOR = '\n';
 
@@ -35,10 +34,7 @@ const getPlaceSearchText = memoize(
 
 /** Keeps the places that pass `filters` and have every word of `query` in name, note or area. */
 export function filterPlaces(places, { filters, query }) {
-  const wordKeys = query
-    .split(WHITESPACE_PATTERN)
-    .map((word) => toSearchKey(word))
-    .filter(Boolean);
+  const wordKeys = toWordKeys(query);
   return places.filter(
     (place) =>
       matchesFilters(place, filters) &&

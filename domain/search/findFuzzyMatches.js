@@ -4,9 +4,9 @@ import { range } from 'es-toolkit/math';
 import Fuse from 'fuse.js';
 import { findRowIndexes, getRowText, KEY_BOUNDARY } from './keyTable.js';
 import { isRowInScopes } from './parseQuery.js';
-import { detectKeyType } from './searchKey.js';
+import { detectKeyType, MIN_TYPO_KEY_LENGTH } from './searchKey.js';
 
-const MIN_KEY_LENGTH = 5;
+const MAX_EDIT_COUNT = 2;
 const MAX_EDIT_RATIO = 0.35;
 const SHORT_PREFIX_LENGTH = 2;
 const MAX_ROWS_PER_FRAGMENT = 50;
@@ -52,20 +52,24 @@ function selectCandidates(source, { nameKey, scopes }) {
     .map(({ rowIndex, text }) => ({ rowIndex, text: text.trim() }));
 }
 
-/** Returns `{ source, rowIndex, text, rank }` for the rows within `maxEditCount` edits of `term`. */
-export function findFuzzyMatches(source, term, maxEditCount) {
-  if (term.nameKey.length < MIN_KEY_LENGTH) {
+/** Returns `{ source, rowIndex, rank }` for rows that contain `term` within MAX_EDIT_COUNT edits. */
+export function findFuzzyMatches(source, term) {
+  if (term.nameKey.length < MIN_TYPO_KEY_LENGTH) {
     return [];
   }
   const candidates = selectCandidates(source, term);
   // A score is the edit count over the key length, plus a small penalty for a match that starts
   // inside the name, which the extra half edit allows for.
-  const threshold = Math.min((maxEditCount + 0.5) / term.nameKey.length, MAX_EDIT_RATIO);
+  const threshold = Math.min((MAX_EDIT_COUNT + 0.5) / term.nameKey.length, MAX_EDIT_RATIO);
   const fuse = new Fuse(
     candidates.map(({ text }) => text),
     { threshold, includeScore: true, ignoreFieldNorm: true, isCaseSensitive: true },
   );
   return fuse
     .search(term.nameKey)
-    .map(({ refIndex, score }) => ({ source, ...candidates[refIndex], rank: score }));
+    .map(({ refIndex, score }) => ({
+      source,
+      rowIndex: candidates[refIndex].rowIndex,
+      rank: score,
+    }));
 }

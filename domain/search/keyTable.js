@@ -27,8 +27,18 @@ export function getRowText({ text, rowEndOffsets }, rowIndex) {
   return text.slice(rowEndOffsets[rowIndex - 1] ?? 0, rowEndOffsets[rowIndex]);
 }
 
+/** Returns the index of the row at `offset` in the text, which is not before `startRowIndex`. */
+export function findRowIndex({ rowEndOffsets }, offset, startRowIndex) {
+  let rowIndex = startRowIndex;
+  while (rowEndOffsets[rowIndex] < offset) {
+    rowIndex += 1;
+  }
+  return rowIndex;
+}
+
 /** Returns the indexes of the first `limit` rows that contain `needle` and pass `acceptRow`. */
-export function findRowIndexes({ text, rowEndOffsets }, needle, { limit, acceptRow }) {
+export function findRowIndexes(table, needle, { limit, acceptRow }) {
+  const { text, rowEndOffsets } = table;
   const rowIndexes = [];
   let rowIndex = 0;
   let startOffset = 0;
@@ -37,9 +47,7 @@ export function findRowIndexes({ text, rowEndOffsets }, needle, { limit, acceptR
     if (matchOffset === -1) {
       break;
     }
-    while (rowEndOffsets[rowIndex] < matchOffset) {
-      rowIndex += 1;
-    }
+    rowIndex = findRowIndex(table, matchOffset, rowIndex);
     if (acceptRow(rowIndex)) {
       rowIndexes.push(rowIndex);
     }

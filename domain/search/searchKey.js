@@ -1,6 +1,9 @@
 // A search key spells Hangul as its keystrokes, so that every stage of composing a name (연, 연ㄴ,
 // 연나, or 섬 on the way to 서면) is a prefix of the name's key.
 
+/** A shorter key is one typo away from too many names. */
+export const MIN_TYPO_KEY_LENGTH = 5;
+
 const VOWELS = 'ㅏㅐㅑㅒㅓㅔㅕㅖㅗㅘㅙㅚㅛㅜㅝㅞㅟㅠㅡㅢㅣ';
 const FIRST_FINAL_CONSONANT_CODE = 0x11a8;
 // In Unicode order from FIRST_FINAL_CONSONANT_CODE.
@@ -74,6 +77,11 @@ export function toInitials(text) {
  */
 export function toSearchKey(text) {
   return toKeystrokes(text).replace(/\s+/g, '');
+}
+
+/** Returns the search key of each word of `query`. */
+export function toWordKeys(query) {
+  return query.split(/\s+/).map(toSearchKey).filter(Boolean);
 }
 
 /** Returns `initials`, `korean` or `english`: the kind of name that `searchKey` can match. */

@@ -1,12 +1,12 @@
 import { uniqBy } from 'es-toolkit/array';
 import { findFuzzyMatches } from './findFuzzyMatches.js';
-import { EXACT_MATCH, findLiteralMatches, SUBSTRING_MATCH } from './findLiteralMatches.js';
+import { EXACT_MATCH, findLiteralMatches } from './findLiteralMatches.js';
+import { findSingleTypoMatches } from './findSingleTypoMatches.js';
 import { parseQuery } from './parseQuery.js';
-import { detectKeyType, toSearchKey } from './searchKey.js';
+import { detectKeyType, toSearchKey, toWordKeys } from './searchKey.js';
 import { BUNDLED_SOURCE, getPlaceSource, MAX_RESULT_COUNT } from './searchSources.js';
 
 const NO_PLACES = [];
-const MAX_EDIT_COUNT = 2;
 const MAX_FUZZY_RESULT_COUNT = 5;
 // The literal term, and the one with the most text read as scopes.
 const MAX_FUZZY_TERM_COUNT = 2;
@@ -39,26 +39,32 @@ function selectTerms(sources, queryKey) {
   return [literalTerm, ...scopedTerms.filter(({ nameKey }) => !isCompleteName || nameKey === '')];
 }
 
-function matchTypos(sources, terms) {
-  const matches = terms
-    .slice(0, MAX_FUZZY_TERM_COUNT)
-    .flatMap((term) => sources.flatMap((source) => findFuzzyMatches(source, term, MAX_EDIT_COUNT)));
+function selectBestFuzzyMatches(matches) {
   return deduplicateMatches(matches.sort(compareMatches)).slice(0, MAX_FUZZY_RESULT_COUNT);
 }
 
-/** A misspelled romanization is often another real name: "yeonam" is both Yeonam and Yeonnam. */
-function matchSimilarSpellings(sources, term) {
-  return sources
-    .flatMap((source) => findFuzzyMatches(source, term, 1))
-    .filter(({ text }) => text.startsWith(term.nameKey[0]))
-    .map((match) => ({ ...match, rank: SUBSTRING_MATCH.rank }))
-    .sort(compareMatches)
-    .slice(0, MAX_FUZZY_RESULT_COUNT);
+function matchSingleTypos(sources, queryKey) {
+  return selectBestFuzzyMatches(
+    sources.flatMap((source) => findSingleTypoMatches(source, queryKey)),
+  );
+}
+
+/** Prefers whole names with one typo to partial or scoped names, and to names with two. */
+function matchTypos(sources, terms) {
+  const singleTypoMatches = matchSingleTypos(sources, terms[0].nameKey);
+  if (singleTypoMatches.length > 0) {
+    return singleTypoMatches;
+  }
+  return selectBestFuzzyMatches(
+    terms
+      .slice(0, MAX_FUZZY_TERM_COUNT)
+      .flatMap((term) => sources.flatMap((source) => findFuzzyMatches(source, term))),
+  );
 }
 
 /** Matches the ends of a query that has surplus words: "마포구 연남동 390-1", "카페 연남동". */
 function matchOuterWords(sources, query) {
-  const wordKeys = query.trim().split(/\s+/).map(toSearchKey);
+  const wordKeys = toWordKeys(query);
   if (wordKeys.length === 1) {
     return [];
   }
@@ -83,8 +89,9 @@ function matchQuery(sources, query) {
   if (matches.length === 0) {
     return [...matchTypos(sources, terms), ...matchOuterWords(sources, query)];
   }
+  // A misspelled romanization is often another real name: "yeonam" is both Yeonam and Yeonnam.
   if (matches.length < MAX_FUZZY_RESULT_COUNT && detectKeyType(queryKey) === 'english') {
-    return [...matches, ...matchSimilarSpellings(sources, terms[0])].sort(compareMatches);
+    return [...matches, ...matchSingleTypos(sources, queryKey)].sort(compareMatches);
   }
   return matches;
 }

@@ -46,6 +46,16 @@ describe('dongs', () => {
     expect(names.slice(2, 5)).toContain('연남동');
   });
 
+  test.each([
+    ['a transposition', 'Yenogtong-dong', '영통동'],
+    ['an insertion', 'Hafsangok-dong', '하산곡동'],
+    ['a deletion', 'Ideok-dong', '인덕동'],
+    ['a substitution', 'Chura-dong', '추자동'],
+    ['a surplus final consonant', '감능동', '가능동'],
+  ])('a dong outside Seoul is found despite %s', (_description, query, expectedName) => {
+    expect(searchLocations(query).map(({ nameKo }) => nameKo)).toContain(expectedName);
+  });
+
   test('a result has both names and a point inside its dong', () => {
     const [result] = searchLocations('연남동');
 
