@@ -7,6 +7,9 @@ const AMOUNT_PATTERN = /^(?:[₩\\]|krw)?\s*(\d+|\d{1,3}(?:[,\s]\d{3})+)\s*(?:�
 const THOUSANDS_BOUNDARY_PATTERN = /\B(?=(\d{3})+$)/g;
 const DIGITS_AND_COMMAS_PATTERN = /^[\d,]+$/;
 
+/** From this fraction of a unit on, an amount rounds to the unit: `1M` instead of `1,000k`. */
+const ROUNDING_THRESHOLD = 0.9995;
+
 /** Ordered from largest to smallest. Korean groups digits by ten thousand. */
 const COMPACT_UNITS = {
   en: [
@@ -31,7 +34,7 @@ export function formatKrw(amountKrw) {
 
 /** Formats a rounded amount for a chart label: `119k` or `12만`. */
 export function formatCompactKrw(amountKrw, language) {
-  const unit = COMPACT_UNITS[language].find(({ size }) => amountKrw >= size);
+  const unit = COMPACT_UNITS[language].find(({ size }) => amountKrw >= size * ROUNDING_THRESHOLD);
   if (!unit) {
     return groupDigits(amountKrw);
   }

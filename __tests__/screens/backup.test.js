@@ -3,14 +3,14 @@ import { buildCouplePath, buildRecordPath } from '../../domain/documentPaths.js'
 import { BACKUP_V1_TEXT } from '../support/backupFixture.js';
 import { COUPLE_ID, createPlace } from '../support/recordFactories.js';
 import { pressControl, renderApp } from '../support/renderApp.js';
+import { navigateToSettings } from '../support/screenActions.js';
 import { USER } from '../support/seedFakeCouple.js';
 
 const PLACE_PATH = buildRecordPath(COUPLE_ID, 'places', 'backup-place');
 
 async function openBackupScreen(options) {
   const app = await renderApp(options);
-  await pressControl('Together', 'tab');
-  await pressControl('Settings');
+  await navigateToSettings();
   await pressControl(/^Backup and export/);
   return app;
 }
@@ -69,7 +69,7 @@ test('restores the start date on request', async () => {
   const { adapters, server } = await openBackupScreen();
   await chooseFile(adapters, BACKUP_V1_TEXT);
 
-  await pressControl('Use its start date', 'switch');
+  await pressControl('Use its first day', 'switch');
   await pressControl('Restore');
 
   expect(server.getDocument(buildCouplePath(COUPLE_ID)).startDate).toBe('2024-12-24');

@@ -1,14 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { buildRecordPath } from '../../domain/documentPaths.js';
 import {
-  COUPLE_ID,
   createExpense,
   createPlace,
   createSettlement,
   PARTNER_ID,
   USER_ID,
 } from '../support/recordFactories.js';
-import { advanceTime, enterText, pickDate, pressControl, renderApp } from '../support/renderApp.js';
+import { enterText, pickDate, pressControl, renderApp } from '../support/renderApp.js';
+import { receivePartnerWrite } from '../support/screenActions.js';
 import { USER } from '../support/seedFakeCouple.js';
 
 const SETTLED_AT_MS = new Date('2026-01-12T12:00').getTime();
@@ -23,12 +22,6 @@ async function openLedger(records, options) {
 async function startExpense(amountText) {
   await pressControl('Add an expense');
   await enterText('Amount', amountText);
-}
-
-async function receivePartnerWrite(server, collection, record) {
-  const document = { ...record, updatedAt: Date.now(), updatedBy: PARTNER_ID };
-  server.setDocument(buildRecordPath(COUPLE_ID, collection, record.id), document);
-  await advanceTime();
 }
 
 function getBalanceLabel() {
@@ -80,16 +73,25 @@ describe('the list', () => {
 });
 
 describe('the expense form', () => {
-  test('previews and saves a custom split that the partner paid', async () => {
+  async function enterCustomSplit() {
     await openLedger();
     await startExpense('₩50,000');
     await pressControl('Minjun', 'tab');
     await pressControl('Custom', 'tab');
-
     await enterText('Minjun’s share', '30000');
+  }
+
+  test('previews the debt of a custom split', async () => {
+    await enterCustomSplit();
+
     expect(screen.getByText('Jiwoo owes Minjun ₩20,000 for this')).toBeOnTheScreen();
+  });
+
+  test('saves a custom split that the partner paid', async () => {
+    await enterCustomSplit();
 
     await pressControl('Save expense');
+
     expect(getBalanceLabel()).toBe('Jiwoo owes Minjun ₩20,000');
   });
 

@@ -1,25 +1,20 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { useLocales } from 'expo-localization';
 import { buildRecordPath } from '../../domain/documentPaths.js';
 import { COMPLETION_DELAY_MS } from '../../services/missionCompletion.js';
 import { COUPLE_ID, createMission, createPlace, LOCATIONS } from '../support/recordFactories.js';
-import { advanceTime, enterText, pressControl, renderApp } from '../support/renderApp.js';
+import { advanceTime, enterText, pickDate, pressControl, renderApp } from '../support/renderApp.js';
+import { receivePartnerWrite } from '../support/screenActions.js';
 import { USER } from '../support/seedFakeCouple.js';
 
 const CELEBRATION_TITLE = 'Mission complete!';
-const builtInMission = createMission({ templateId: 'dongsMonth', title: '새 동네 2곳' });
+const builtInMission = createMission({ templateId: 'dongsMonth', title: '새 동네 2곳 가기' });
 
 async function openMissions(records, options) {
   const app = await renderApp({ records, ...options });
   await pressControl('Together', 'tab');
   await pressControl('See all missions');
   return app;
-}
-
-async function receiveRecord(server, collection, record) {
-  const path = buildRecordPath(COUPLE_ID, collection, record.id);
-  server.setDocument(path, { ...record, updatedAt: Date.now() });
-  await advanceTime();
 }
 
 test('a template becomes an active mission with its days left', async () => {
@@ -51,8 +46,7 @@ test('the form explains each invalid field', async () => {
   await openMissions();
   await pressControl('New mission');
   await enterText('Target', '101');
-  await pressControl(/^Starts/);
-  fireEvent(screen.getByTestId('date-picker'), 'change', '2026-03-01');
+  await pickDate('Starts', '2026-03-01');
 
   await pressControl('Start mission');
 
@@ -70,6 +64,17 @@ test('a built-in title follows an edited target', async () => {
   await pressControl('Save changes');
 
   expect(screen.getByText('5 new dongs this month')).toBeOnTheScreen();
+});
+
+test('saving without a change writes nothing', async () => {
+  const { server } = await openMissions({ missions: [builtInMission] });
+  await pressControl(/2 new dongs this month/);
+  await pressControl('Edit mission');
+
+  await pressControl('Save changes');
+
+  const path = buildRecordPath(COUPLE_ID, 'missions', builtInMission.id);
+  expect(server.getDocument(path)).toEqual(builtInMission);
 });
 
 test('a built-in mission can take a title of its own', async () => {
@@ -95,7 +100,7 @@ test('each partner reads a built-in title in their own language', async () => {
     },
   );
 
-  expect(screen.getByText('새 동네 2곳')).toBeOnTheScreen();
+  expect(screen.getByText('새 동네 2곳 가기')).toBeOnTheScreen();
 });
 
 test('at midnight after its last day a mission expires and names its month', async () => {
@@ -145,7 +150,7 @@ test('the detail explains a deletion by the partner', async () => {
   const { server } = await openMissions({ missions: [builtInMission] });
   await pressControl(/2 new dongs this month/);
 
-  await receiveRecord(server, 'missions', { ...builtInMission, deleted: true });
+  await receivePartnerWrite(server, 'missions', { ...builtInMission, deleted: true });
 
   expect(screen.getByText('This mission was deleted')).toBeOnTheScreen();
 });
@@ -153,10 +158,10 @@ test('the detail explains a deletion by the partner', async () => {
 test('a visit by the partner completes a mission, which is celebrated once', async () => {
   const { server } = await openMissions({ missions: [builtInMission], places: [createPlace()] });
 
-  await receiveRecord(server, 'places', createPlace(LOCATIONS.mangwon));
+  await receivePartnerWrite(server, 'places', createPlace(LOCATIONS.mangwon));
   await advanceTime(COMPLETION_DELAY_MS);
   await pressControl('Hooray');
-  await receiveRecord(server, 'missions', createMission({ type: 'custom' }));
+  await receivePartnerWrite(server, 'missions', createMission({ type: 'custom' }));
   await advanceTime(COMPLETION_DELAY_MS);
 
   expect(screen.queryByText(CELEBRATION_TITLE)).toBeNull();

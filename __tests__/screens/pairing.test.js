@@ -11,6 +11,7 @@ import {
   renderApp,
   TODAY,
 } from '../support/renderApp.js';
+import { navigateToSettings } from '../support/screenActions.js';
 import { seedFakeCouple, USER } from '../support/seedFakeCouple.js';
 
 const CODE = 'K7M4XD';
@@ -55,8 +56,7 @@ const renderFirstRun = (options) => renderWithFunctions({ members: [], ...option
 
 async function renderSettings(options) {
   const app = await renderWithFunctions(options);
-  await pressControl('Together', 'tab');
-  await pressControl('Settings');
+  await navigateToSettings();
   return app;
 }
 
@@ -118,14 +118,15 @@ describe('an invite', () => {
     return app;
   }
 
-  test('can be copied and shared', async () => {
+  test.each([
+    ['Copy', 'copyText', CODE],
+    ['Share', 'shareText', expect.stringContaining(CODE)],
+  ])('%s passes the code to %s', async (label, methodName, expectedText) => {
     const { adapters } = await renderInvite();
 
-    await pressControl('Copy');
-    await pressControl('Share');
+    await pressControl(label);
 
-    expect(adapters.sharing.copyText).toHaveBeenCalledWith(CODE);
-    expect(adapters.sharing.shareText).toHaveBeenCalledWith(expect.stringContaining(CODE));
+    expect(adapters.sharing[methodName]).toHaveBeenCalledWith(expectedText);
   });
 
   test.each([
@@ -140,7 +141,7 @@ describe('an invite', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  test('gives way to the map when the partner joins', async () => {
+  test('is replaced by the map when the partner joins', async () => {
     const { server } = await renderInvite();
 
     seedFakeCouple(server);

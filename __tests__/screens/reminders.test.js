@@ -1,10 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
-import { buildRecordPath, buildUserPath } from '../../domain/documentPaths.js';
+import { buildCouplePath, buildUserPath } from '../../domain/documentPaths.js';
 import { createFakeNotifications } from '../support/createFakeNotifications.js';
 import { createTestAdapters } from '../support/createTestAdapters.js';
 import { emitAppState } from '../support/emitAppState.js';
 import { COUPLE_ID, createAnniversary, USER_ID } from '../support/recordFactories.js';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp.js';
+import { navigateToSettings, receivePartnerWrite } from '../support/screenActions.js';
 
 const CONCERT = createAnniversary({
   title: 'Concert',
@@ -27,11 +28,6 @@ async function patchServerDocument(server, path, changes) {
   await advanceTime();
 }
 
-async function openSettings() {
-  await pressControl('Together', 'tab');
-  await pressControl('Settings');
-}
-
 describe('scheduling', () => {
   test('launching schedules anniversaries and milestones', async () => {
     const { listTitles } = await renderWithPermission('granted');
@@ -41,16 +37,15 @@ describe('scheduling', () => {
 
   test('an edit by the partner updates the notification', async () => {
     const { server, listTitles } = await renderWithPermission('granted');
-    const path = buildRecordPath(COUPLE_ID, 'anniversaries', CONCERT.id);
 
-    await patchServerDocument(server, path, { title: 'Musical', updatedAt: CONCERT.updatedAt + 1 });
+    await receivePartnerWrite(server, 'anniversaries', { ...CONCERT, title: 'Musical' });
 
     expect(listTitles()[0]).toBe('Musical');
   });
 
   test('turning milestones off leaves only the anniversaries', async () => {
     const { listTitles } = await renderWithPermission('granted');
-    await openSettings();
+    await navigateToSettings();
 
     await pressControl('Milestones', 'switch');
 
@@ -59,7 +54,7 @@ describe('scheduling', () => {
 
   test('a language change rewrites the notifications', async () => {
     const { listTitles } = await renderWithPermission('granted');
-    await openSettings();
+    await navigateToSettings();
 
     await pressControl(/^Language/);
     await pressControl('한국어', 'radio');
@@ -80,6 +75,14 @@ describe('scheduling', () => {
     const { server, listTitles } = await renderWithPermission('granted');
 
     await patchServerDocument(server, buildUserPath(USER_ID), { coupleId: null });
+
+    expect(listTitles()).toEqual([]);
+  });
+
+  test('an unpairing cancels every notification, although the records stay', async () => {
+    const { server, listTitles } = await renderWithPermission('granted');
+
+    await patchServerDocument(server, buildCouplePath(COUPLE_ID), { memberIds: [USER_ID] });
 
     expect(listTitles()).toEqual([]);
   });
@@ -117,7 +120,7 @@ describe('permission', () => {
 
   test('a denied permission links to the system settings', async () => {
     const { notifications } = await renderWithPermission('denied');
-    await openSettings();
+    await navigateToSettings();
 
     await pressControl(/Notifications are off/);
 
@@ -138,7 +141,7 @@ describe('permission', () => {
 describe('tapping a notification', () => {
   test('opens Together from another screen', async () => {
     const { notifications } = await renderWithPermission('granted');
-    await openSettings();
+    await navigateToSettings();
 
     act(notifications.pressNotification);
     await advanceTime();

@@ -11,6 +11,7 @@ import {
   renderApp,
   TODAY,
 } from '../support/renderApp.js';
+import { navigateToSettings } from '../support/screenActions.js';
 import { STALLED_WRITES } from '../support/startFakePhone.js';
 
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
@@ -18,8 +19,7 @@ jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.3' } }));
 
 async function openSettings(options) {
   const app = await renderApp(options);
-  await pressControl('Together', 'tab');
-  await pressControl('Settings');
+  await navigateToSettings();
   return app;
 }
 

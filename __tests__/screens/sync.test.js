@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildRecordPath } from '../../domain/documentPaths.js';
 import { createBackendError } from '../support/createFakeServer.js';
-import { COUPLE_ID, createAnniversary, PARTNER_ID } from '../support/recordFactories.js';
+import { COUPLE_ID, createAnniversary } from '../support/recordFactories.js';
 import { advanceTime, pressControl, renderApp, TODAY } from '../support/renderApp.js';
+import { navigateToSettings, receivePartnerWrite } from '../support/screenActions.js';
 import { STALLED_WRITES } from '../support/startFakePhone.js';
 
 const ANNIVERSARY = createAnniversary({
@@ -15,8 +16,7 @@ const ANNIVERSARY_PATH = buildRecordPath(COUPLE_ID, 'anniversaries', ANNIVERSARY
 /** Restores the anniversary after `prepareApp(app)`, and returns to the tab that has its row. */
 async function restoreAnniversary(prepareApp) {
   const app = await renderApp({ records: { anniversaries: [ANNIVERSARY] } });
-  await pressControl('Together', 'tab');
-  await pressControl('Settings');
+  await navigateToSettings();
   await pressControl(/Recently deleted/);
   prepareApp(app);
   await pressControl('Restore First trip');
@@ -74,10 +74,12 @@ test('the failure banner leads to Sync status, where the change can be discarded
 
 test('the user is told when the partner’s later edit replaces theirs', async () => {
   const { server } = await restoreAnniversary(stallUploads);
-  const partnerEdit = { title: 'Busan trip', updatedAt: Date.now(), updatedBy: PARTNER_ID };
 
-  server.setDocument(ANNIVERSARY_PATH, { ...ANNIVERSARY, ...partnerEdit, deleted: false });
-  await advanceTime();
+  await receivePartnerWrite(server, 'anniversaries', {
+    ...ANNIVERSARY,
+    title: 'Busan trip',
+    deleted: false,
+  });
 
   expect(screen.getByText('Anniversary · Edited by Minjun')).toBeOnTheScreen();
 });

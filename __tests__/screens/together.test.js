@@ -10,6 +10,7 @@ import {
   renderApp,
   TODAY,
 } from '../support/renderApp.js';
+import { receivePartnerWrite } from '../support/screenActions.js';
 import { USER } from '../support/seedFakeCouple.js';
 
 const TRIP = createAnniversary({ title: 'First trip', date: '2025-01-27' });
@@ -33,11 +34,6 @@ async function openTripForm() {
   return app;
 }
 
-async function editTripAsPartner(server, changes) {
-  server.setDocument(TRIP_PATH, { ...TRIP, ...changes, updatedAt: TRIP.updatedAt + 1 });
-  await advanceTime();
-}
-
 describe('day count', () => {
   test('a future start date shows D-n', async () => {
     await openTogether({ couple: { startDate: '2026-01-18' } });
@@ -45,7 +41,7 @@ describe('day count', () => {
     expect(screen.getByText('D-3')).toBeOnTheScreen();
   });
 
-  test('it advances at midnight', async () => {
+  test('advances at midnight', async () => {
     await openTogether({ couple: { startDate: TODAY }, now: new Date(`${TODAY}T23:59:55`) });
     expect(screen.getByText('Day 1')).toBeOnTheScreen();
 
@@ -54,7 +50,7 @@ describe('day count', () => {
     expect(screen.getByText('Day 2')).toBeOnTheScreen();
   });
 
-  test('it refreshes on return to the foreground', async () => {
+  test('refreshes on return to the foreground', async () => {
     await openTogether({ couple: { startDate: TODAY } });
     jest.setSystemTime(new Date('2026-01-20T08:00'));
 
@@ -109,7 +105,7 @@ describe('anniversaries', () => {
 
   test('an edit keeps a field that the partner changed meanwhile', async () => {
     const { server } = await openTripForm();
-    await editTripAsPartner(server, { date: '2025-02-02' });
+    await receivePartnerWrite(server, 'anniversaries', { ...TRIP, date: '2025-02-02' });
 
     await enterText('Title', ' Jeju trip ');
     await pressControl('Save anniversary');
@@ -128,9 +124,9 @@ describe('anniversaries', () => {
   test('the form says so when the partner deletes its anniversary', async () => {
     const { server } = await openTripForm();
 
-    await editTripAsPartner(server, { deleted: true });
+    await receivePartnerWrite(server, 'anniversaries', { ...TRIP, deleted: true });
 
-    expect(screen.getByText(/deleted on another phone/)).toBeOnTheScreen();
+    expect(screen.getByText(/deleted while you were editing/)).toBeOnTheScreen();
   });
 
   test('a confirmed delete soft-deletes the record', async () => {

@@ -1,15 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { DELETED_RETENTION_DAYS } from '../../constants/limits.js';
 import { EmptyState } from './EmptyState.js';
 import { Header } from './Header.js';
 import { Screen } from './Screen.js';
 import { ScrollContent } from './ScrollContent.js';
 
 /** Replaces the detail of a record that the partner deleted while it was open. */
-export function DeletedRecordScreen({ headerTitle, title, message, actionLabel }) {
+export function DeletedRecordScreen({ headerTitle, title }) {
+  const { t } = useTranslation('sync');
   const navigation = useNavigation();
+  const message = t('recentlyDeleted.restorable', { dayCount: DELETED_RETENTION_DAYS });
   const action = {
     variant: 'secondary',
-    label: actionLabel,
+    label: t('recentlyDeleted.open'),
     onPress: () => navigation.navigate('RecentlyDeleted'),
   };
 

@@ -15,18 +15,32 @@ export function parseTarget(text) {
   return missionFields.target.safeParse(target).data ?? null;
 }
 
-export const missionFormSchema = z
-  .object({
-    ...pick(missionFields, FORM_FIELDS),
-    target: z
-      .string()
-      .transform(parseTarget)
-      .refine((target) => target !== null, `missions:validation.target|${MAX_MISSION_TARGET}`),
-  })
-  .refine(({ periodStart, periodEnd }) => periodStart <= periodEnd, {
-    path: ['periodEnd'],
-    message: 'missions:validation.periodOrder',
-  });
+/** Returns the schema of the form that edits `mission`, or adds one when it is null. */
+export function createMissionFormSchema(mission, today) {
+  return (
+    z
+      .object({
+        ...pick(missionFields, FORM_FIELDS),
+        target: z
+          .string()
+          .transform(parseTarget)
+          .refine((target) => target !== null, `missions:validation.target|${MAX_MISSION_TARGET}`),
+      })
+      .refine(({ periodStart, periodEnd }) => periodStart <= periodEnd, {
+        path: ['periodEnd'],
+        message: 'missions:validation.periodOrder',
+      })
+      // A counter closes with its period, whereas a visit can still be logged for a past date.
+      .refine(
+        ({ type, periodEnd }) =>
+          type !== 'custom' || periodEnd >= today || periodEnd === mission?.periodEnd,
+        {
+          path: ['periodEnd'],
+          message: 'missions:validation.periodOver',
+        },
+      )
+  );
+}
 
 /** Returns the form's initial values for `mission`, or for a new one when it is null. */
 export function buildMissionFormValues(mission, today) {

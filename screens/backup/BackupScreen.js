@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/base/Card.js';
 import { Icon } from '../../components/base/Icon.js';
-import { IconTile } from '../../components/base/IconTile.js';
 import { Header } from '../../components/layout/Header.js';
-import { ListRow } from '../../components/layout/ListRow.js';
+import { IconRow } from '../../components/layout/IconRow.js';
 import { Screen } from '../../components/layout/Screen.js';
 import { ScrollContent } from '../../components/layout/ScrollContent.js';
 import { SectionHeader } from '../../components/layout/SectionHeader.js';
@@ -20,8 +19,9 @@ function SpreadsheetRow({ collection }) {
   const [exportFile] = useExportFile(collection);
 
   return (
-    <ListRow
-      leading={<IconTile icon="grid" color="success" size={40} />}
+    <IconRow
+      icon="grid"
+      color="success"
       title={t(`spreadsheets.${collection}`)}
       subtitle={t('spreadsheets.rows', { count: recordCount })}
       trailing={<Icon name="share-outline" color="link" />}

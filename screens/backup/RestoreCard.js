@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/base/Card.js';
-import { IconTile } from '../../components/base/IconTile.js';
-import { ListRow } from '../../components/layout/ListRow.js';
+import { IconRow } from '../../components/layout/IconRow.js';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog.js';
 import { useAdapters } from '../../contexts/AdaptersContext.js';
 import { BackupError } from '../../domain/backup/backupFile.js';
@@ -37,11 +36,11 @@ export function RestoreCard() {
 
   return (
     <Card hasRows>
-      <ListRow
-        leading={<IconTile icon="folder-open" color="accent" size={40} />}
+      <IconRow
+        icon="folder-open"
+        color="accent"
         title={t('restore.choose')}
         subtitle={t(isReading ? 'restore.reading' : 'restore.hint')}
-        hasChevron
         onPress={chooseFile}
       />
       {backup && <RestoreSheet backup={backup} onClose={() => setBackup(null)} />}

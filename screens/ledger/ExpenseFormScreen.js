@@ -6,7 +6,7 @@ import { Card } from '../../components/base/Card.js';
 import { Notice } from '../../components/base/Notice.js';
 import { DateField } from '../../components/forms/DateField.js';
 import { TextField } from '../../components/forms/TextField.js';
-import { EmptyState } from '../../components/layout/EmptyState.js';
+import { DeletedRecordScreen } from '../../components/layout/DeletedRecordScreen.js';
 import { Header } from '../../components/layout/Header.js';
 import { Screen } from '../../components/layout/Screen.js';
 import { ScrollContent } from '../../components/layout/ScrollContent.js';
@@ -32,24 +32,19 @@ export function ExpenseFormScreen({ route: { params = {} } }) {
   const { field: dateField } = useController({ control, name: 'date' });
 
   const deleteAction = { icon: 'trash-outline', label: t('delete.action'), onPress: deleteExpense };
-  const header = (
-    <Header
-      exit="close"
-      title={t(params.expenseId ? 'form.editTitle' : 'addExpense')}
-      actions={initialExpense && !isDeleted ? [deleteAction] : []}
-    />
-  );
 
   if (isDeleted && !isDirty) {
-    return (
-      <Screen header={header}>
-        <EmptyState icon="trash" title={t('form.goneTitle')} message={t('form.goneMessage')} />
-      </Screen>
-    );
+    return <DeletedRecordScreen headerTitle={t('form.editTitle')} title={t('deletedTitle')} />;
   }
   return (
     <Screen
-      header={header}
+      header={
+        <Header
+          exit="close"
+          title={t(params.expenseId ? 'form.editTitle' : 'addExpense')}
+          actions={initialExpense && !isDeleted ? [deleteAction] : []}
+        />
+      }
       footer={<Button label={t('form.save')} isLoading={isSaving} onPress={saveExpense} />}
     >
       <ScrollContent>

@@ -67,7 +67,7 @@ export function useExpenseForm({ expenseId, placeId, returnsToLedger }) {
   const deleteExpense = () =>
     requestDelete(expenseId, {
       title: t('delete.title'),
-      message: t('delete.message', { days: DELETED_RETENTION_DAYS }),
+      message: t('delete.message', { dayCount: DELETED_RETENTION_DAYS }),
       deletedMessage: t('delete.done'),
       onDeleted: closeForm,
     });

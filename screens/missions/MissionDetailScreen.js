@@ -5,6 +5,7 @@ import { DeletedRecordScreen } from '../../components/layout/DeletedRecordScreen
 import { Header } from '../../components/layout/Header.js';
 import { Screen } from '../../components/layout/Screen.js';
 import { ScrollContent } from '../../components/layout/ScrollContent.js';
+import { DELETED_RETENTION_DAYS } from '../../constants/limits.js';
 import { canRetryMission } from '../../domain/missions.js';
 import { useDeleteRecord } from '../../hooks/useDeleteRecord.js';
 import { useMissions } from '../../hooks/useMissions.js';
@@ -28,7 +29,7 @@ function MissionHeader({ mission, navigation }) {
     onPress: () =>
       requestDelete(mission.id, {
         title: t('delete.title'),
-        message: t('delete.message'),
+        message: t('delete.message', { dayCount: DELETED_RETENTION_DAYS }),
         deletedMessage: t('delete.done'),
         onDeleted: navigation.goBack,
       }),
@@ -45,14 +46,7 @@ export function MissionDetailScreen({ navigation, route }) {
   const { retryMission } = useStartMission(({ id }) => navigation.setParams({ missionId: id }));
 
   if (!mission) {
-    return (
-      <DeletedRecordScreen
-        headerTitle={t('detail.title')}
-        title={t('missing.title')}
-        message={t('missing.message')}
-        actionLabel={t('missing.action')}
-      />
-    );
+    return <DeletedRecordScreen headerTitle={t('detail.title')} title={t('deletedTitle')} />;
   }
 
   function renderNextStep() {

@@ -12,7 +12,7 @@ import { useAccount } from '../../contexts/SessionContext.js';
 import { useToday } from '../../contexts/TodayContext.js';
 import {
   buildMissionFormValues,
-  missionFormSchema,
+  createMissionFormSchema,
   pickMissionChanges,
 } from '../../domain/missions/missionForm.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
@@ -28,20 +28,23 @@ export function MissionFormScreen({ route }) {
   const { t } = useTranslation('missions');
   const { formatGoal } = useMissionLabels();
   const { updateRecord } = useAccount();
+  const today = useToday();
   const showToast = useShowToast();
   const latestMission = useRecord('missions', route.params?.missionId);
   const [editedMission] = useState(latestMission);
 
   const { control, formState, handleSubmit, setValue, trigger } = useForm({
-    resolver: zodResolver(missionFormSchema),
-    defaultValues: buildMissionFormValues(editedMission, useToday()),
+    resolver: zodResolver(createMissionFormSchema(editedMission, today)),
+    defaultValues: buildMissionFormValues(editedMission, today),
   });
   const closeForm = useDiscardGuard(formState.isDirty);
   const { startMission, isStarting } = useStartMission(closeForm);
 
   const [updateMission, isUpdating] = useAsyncAction(async (values) => {
-    const changes = pickMissionChanges(editedMission, { ...values, title: formatGoal(values) });
-    await updateRecord('missions', editedMission.id, { ...changes, deleted: false });
+    if (formState.isDirty || !latestMission) {
+      const changes = pickMissionChanges(editedMission, { ...values, title: formatGoal(values) });
+      await updateRecord('missions', editedMission.id, { ...changes, deleted: false });
+    }
     showToast({ message: t('form.saved') });
     closeForm();
   });
@@ -58,7 +61,7 @@ export function MissionFormScreen({ route }) {
       }
     >
       <ScrollContent>
-        {editedMission && !latestMission && <Notice message={t('form.deletedMeanwhile')} />}
+        {editedMission && !latestMission && <Notice message={t('form.deletedWhileEditing')} />}
         <MissionGoalFields control={control} setValue={setValue} />
         <MissionPeriodFields control={control} trigger={trigger} />
       </ScrollContent>

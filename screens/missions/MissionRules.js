@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconTile } from '../../components/base/IconTile.js';
-import { ListRow } from '../../components/layout/ListRow.js';
+import { IconRow } from '../../components/layout/IconRow.js';
 import { useMissionLabels } from '../../hooks/useMissionLabels.js';
 
 /** What counts toward `mission`, and when. */
@@ -11,16 +10,12 @@ export function MissionRules({ mission }) {
 
   return (
     <View>
-      <ListRow
-        leading={<IconTile icon="checkmark-done" size={40} />}
+      <IconRow
+        icon="checkmark-done"
         title={t(`types.${mission.type}.label`)}
         subtitle={t(`types.${mission.type}.rule`)}
       />
-      <ListRow
-        leading={<IconTile icon="calendar" size={40} />}
-        title={t('form.period')}
-        subtitle={formatPeriod(mission)}
-      />
+      <IconRow icon="calendar" title={t('form.period')} subtitle={formatPeriod(mission)} />
     </View>
   );
 }

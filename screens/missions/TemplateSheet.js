@@ -13,6 +13,8 @@ export function TemplateSheet({ mission, onStarted, onClose }) {
   const { t } = useTranslation('missions');
   const { formatTitle, formatStatus } = useMissionLabels();
   const { progress } = evaluateMission(mission, useMissionInputs());
+  const progressKey =
+    progress < mission.target ? 'template.existingProgress' : 'template.alreadyReached';
   const { startMission, isStarting } = useStartMission(() => {
     onClose();
     onStarted();
@@ -33,9 +35,7 @@ export function TemplateSheet({ mission, onStarted, onClose }) {
       }
     >
       <MissionRules mission={mission} />
-      {progress > 0 && (
-        <Notice icon="sparkles" message={t('template.existingProgress', { count: progress })} />
-      )}
+      {progress > 0 && <Notice icon="sparkles" message={t(progressKey, { count: progress })} />}
     </Sheet>
   );
 }

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconTile } from '../../components/base/IconTile.js';
-import { ListRow } from '../../components/layout/ListRow.js';
+import { IconRow } from '../../components/layout/IconRow.js';
 import { useAccount } from '../../contexts/SessionContext.js';
 import { useCouple } from '../../hooks/useCouple.js';
 import { MembershipButton } from './MembershipButton.js';
@@ -38,9 +37,9 @@ export function DeleteAccountSheet({ onClose }) {
     >
       <View>
         {effects.map((effect) => (
-          <ListRow
+          <IconRow
             key={effect}
-            leading={<IconTile {...EFFECT_TILES[effect]} size={40} />}
+            {...EFFECT_TILES[effect]}
             title={t(`deleteAccount.${effect}.title`)}
             subtitle={t(`deleteAccount.${effect}.description`)}
           />

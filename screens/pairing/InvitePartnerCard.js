@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/base/Button.js';
 import { Card } from '../../components/base/Card.js';
-import { IconTile } from '../../components/base/IconTile.js';
-import { ListRow } from '../../components/layout/ListRow.js';
+import { IconRow } from '../../components/layout/IconRow.js';
 import { SPACING } from '../../constants/theme.js';
 import { useCouple } from '../../hooks/useCouple.js';
 
@@ -19,8 +18,9 @@ export function InvitePartnerCard() {
   }
   return (
     <Card hasRows>
-      <ListRow
-        leading={<IconTile icon="heart" color="accent" size={40} />}
+      <IconRow
+        icon="heart"
+        color="accent"
         title={t('inviteCard.title')}
         subtitle={t('inviteCard.message')}
       />

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/base/Card.js';
+import { IconRow } from '../../components/layout/IconRow.js';
 import { useCouple } from '../../hooks/useCouple.js';
-import { SettingRow } from '../settings/SettingRow.js';
 import { DeleteAccountSheet } from './DeleteAccountSheet.js';
 import { UnpairSheet } from './UnpairSheet.js';
 
@@ -16,21 +16,19 @@ export function LeaveSettings() {
   return (
     <Card hasRows>
       {partnerId && (
-        <SettingRow
+        <IconRow
           icon="heart-dislike"
           color="danger"
           title={t('unpair.row')}
           titleColor="danger"
-
           onPress={() => setOpenSheet('unpair')}
         />
       )}
-      <SettingRow
+      <IconRow
         icon="trash"
         color="danger"
         title={t('deleteAccount.row')}
         titleColor="danger"
-
         onPress={() => setOpenSheet('deleteAccount')}
       />
       {openSheet === 'unpair' && partnerId && (

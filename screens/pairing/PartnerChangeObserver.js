@@ -4,6 +4,16 @@ import { usePreference } from '../../contexts/PreferencesContext.js';
 import { useCouple } from '../../hooks/useCouple.js';
 import { PairedDialog, PartnerLeftDialog } from './PartnerDialogs.js';
 
+function useSetRemindersEnabled() {
+  const [, setRemindsMilestones] = usePreference('remindsMilestones');
+  const [, setRemindsAnniversaries] = usePreference('remindsAnniversaries');
+
+  return function setRemindersEnabled(isEnabled) {
+    setRemindsMilestones(isEnabled);
+    setRemindsAnniversaries(isEnabled);
+  };
+}
+
 /**
  * Announces a new partner, or that the partner left. The membership that this phone last showed is
  * stored, so a change made while the app was closed is announced too.
@@ -12,6 +22,7 @@ export function PartnerChangeObserver() {
   const { userId, partnerId, couple } = useCouple();
   const [seenMembership, setSeenMembership] = usePreference('seenMembership');
   const showDialog = useShowDialog();
+  const setRemindersEnabled = useSetRemindersEnabled();
   const coupleId = couple?.id ?? null;
 
   const announceChange = useEffectEvent(() => {
@@ -19,6 +30,8 @@ export function PartnerChangeObserver() {
     if (seenMembership?.userId !== userId || seenMembership.partnerId === partnerId) {
       return;
     }
+    // The records of an ended relationship can stay, but its dates must not notify anyone.
+    setRemindersEnabled(partnerId !== null);
     if (partnerId) {
       showDialog(PairedDialog);
     } else if (seenMembership.coupleId === coupleId) {

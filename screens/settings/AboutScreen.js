@@ -5,11 +5,11 @@ import appIcon from '../../assets/icon.png';
 import { Card } from '../../components/base/Card.js';
 import { Text } from '../../components/base/Text.js';
 import { Header } from '../../components/layout/Header.js';
+import { IconRow } from '../../components/layout/IconRow.js';
 import { Screen } from '../../components/layout/Screen.js';
 import { ScrollContent } from '../../components/layout/ScrollContent.js';
 import { SectionHeader } from '../../components/layout/SectionHeader.js';
 import { RADII, SPACING } from '../../constants/theme.js';
-import { SettingRow } from './SettingRow.js';
 
 const PRIVACY_ICONS = { records: 'lock-closed', location: 'location', crashReports: 'bug' };
 const CREDIT_ICONS = {
@@ -26,12 +26,11 @@ function TopicSection({ name, topicIcons }) {
       <SectionHeader title={t(`about.${name}.title`)} />
       <Card style={styles.topics}>
         {Object.entries(topicIcons).map(([topic, icon]) => (
-          <SettingRow
+          <IconRow
             key={topic}
             icon={icon}
             title={t(`about.${name}.${topic}.title`)}
             subtitle={t(`about.${name}.${topic}.text`)}
-            hasChevron={false}
             style={styles.topic}
           />
         ))}

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/base/Card.js';
+import { IconRow } from '../../components/layout/IconRow.js';
 import { SectionHeader } from '../../components/layout/SectionHeader.js';
 import { OptionSheet } from '../../components/overlays/OptionSheet.js';
 import { useAdapters } from '../../contexts/AdaptersContext.js';
 import { usePreference } from '../../contexts/PreferencesContext.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { usePermissionStatus } from '../../hooks/usePermissionStatus.js';
-import { SettingRow } from './SettingRow.js';
 
 const LANGUAGE_CHOICES = [{ value: 'system' }, { value: 'ko' }, { value: 'en' }];
 const THEME_CHOICES = [
@@ -25,7 +25,7 @@ function PreferenceRow({ name, icon, choices }) {
 
   return (
     <>
-      <SettingRow
+      <IconRow
         icon={icon}
         title={title}
         subtitle={getLabel(selectedValue)}
@@ -55,7 +55,7 @@ function LocationPermissionRow() {
   );
 
   return (
-    <SettingRow
+    <IconRow
       icon="location"
       color={status === 'granted' ? 'success' : 'link'}
       title={t('location.title')}

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/base/Card.js';
+import { IconRow } from '../../components/layout/IconRow.js';
 import { SectionHeader } from '../../components/layout/SectionHeader.js';
 import { DELETED_RETENTION_DAYS } from '../../constants/limits.js';
 import { useSyncSummary } from '../../hooks/useSyncState.js';
 import { SYNC_STATUS_TILES } from '../sync/syncStatusTiles.js';
-import { SettingRow } from './SettingRow.js';
 
 /** Links to the sync status, Recently deleted and backups. */
 export function RecordSettings() {
@@ -17,19 +17,19 @@ export function RecordSettings() {
     <>
       <SectionHeader title={t('sections.records')} />
       <Card hasRows>
-        <SettingRow
+        <IconRow
           {...SYNC_STATUS_TILES[status]}
           title={t('sync:title')}
           subtitle={t(`sync:summary.${status}.title`, { count })}
           onPress={() => navigation.navigate('SyncStatus')}
         />
-        <SettingRow
+        <IconRow
           icon="trash"
           title={t('sync:recentlyDeleted.title')}
           subtitle={t('sync:recentlyDeleted.subtitle', { dayCount: DELETED_RETENTION_DAYS })}
           onPress={() => navigation.navigate('RecentlyDeleted')}
         />
-        <SettingRow
+        <IconRow
           icon="archive"
           title={t('backup.title')}
           subtitle={t('backup.subtitle')}

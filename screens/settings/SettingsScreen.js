@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/base/Card.js';
 import { Header } from '../../components/layout/Header.js';
+import { IconRow } from '../../components/layout/IconRow.js';
 import { Screen } from '../../components/layout/Screen.js';
 import { ScrollContent } from '../../components/layout/ScrollContent.js';
 import { SectionHeader } from '../../components/layout/SectionHeader.js';
@@ -10,7 +11,6 @@ import { ReminderSettings } from '../together/ReminderSettings.js';
 import { PhoneSettings } from './PhoneSettings.js';
 import { ProfileSettings } from './ProfileSettings.js';
 import { RecordSettings } from './RecordSettings.js';
-import { SettingRow } from './SettingRow.js';
 import { SignOutRow } from './SignOutRow.js';
 
 export function SettingsScreen({ navigation }) {
@@ -25,7 +25,7 @@ export function SettingsScreen({ navigation }) {
         <PhoneSettings />
         <SectionHeader title={t('sections.more')} />
         <Card hasRows>
-          <SettingRow
+          <IconRow
             icon="information-circle"
             title={t('about.title')}
             onPress={() => navigation.navigate('About')}

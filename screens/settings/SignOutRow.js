@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { IconRow } from '../../components/layout/IconRow.js';
 import { useAccountState, useSession } from '../../contexts/SessionContext.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useConfirm } from '../../hooks/useConfirm.js';
-import { SettingRow } from './SettingRow.js';
 
 export function SignOutRow() {
   const { t } = useTranslation('settings');
@@ -25,7 +25,7 @@ export function SignOutRow() {
   }, 'settings:signOut.failed');
 
   return (
-    <SettingRow
+    <IconRow
       icon="log-out"
       title={t('signOut.title')}
       disabled={isSigningOut}

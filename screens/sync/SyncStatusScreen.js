@@ -6,8 +6,8 @@ import { Card } from '../../components/base/Card.js';
 import { IconTile } from '../../components/base/IconTile.js';
 import { EmptyState } from '../../components/layout/EmptyState.js';
 import { Header } from '../../components/layout/Header.js';
+import { IconRow } from '../../components/layout/IconRow.js';
 import { ListContent } from '../../components/layout/ListContent.js';
-import { ListRow } from '../../components/layout/ListRow.js';
 import { Screen } from '../../components/layout/Screen.js';
 import { FailedEntryNotice } from '../../components/sync/FailedEntryNotice.js';
 import { SPACING } from '../../constants/theme.js';
@@ -38,9 +38,9 @@ function ExplanationCard() {
   return (
     <Card hasRows>
       {Object.entries(EXPLANATION_ICONS).map(([topic, icon]) => (
-        <ListRow
+        <IconRow
           key={topic}
-          leading={<IconTile icon={icon} size={40} />}
+          icon={icon}
           title={t(`explanations.${topic}.title`)}
           subtitle={t(`explanations.${topic}.message`)}
         />

@@ -29,7 +29,7 @@ export function AnniversaryFormScreen({ route }) {
       footer={<Button label={t('form.save')} isLoading={form.isSaving} onPress={form.submitForm} />}
     >
       <ScrollContent>
-        {form.isDeletedElsewhere && <Notice message={t('form.deletedElsewhere')} />}
+        {form.isDeletedElsewhere && <Notice message={t('form.deletedWhileEditing')} />}
         <AnniversaryFields control={form.control} isNew={!anniversaryId} />
       </ScrollContent>
     </Screen>

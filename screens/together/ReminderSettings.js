@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/base/Card.js';
 import { IconTile } from '../../components/base/IconTile.js';
 import { SwitchRow } from '../../components/forms/SwitchRow.js';
+import { IconRow } from '../../components/layout/IconRow.js';
 import { SectionHeader } from '../../components/layout/SectionHeader.js';
 import { usePreference } from '../../contexts/PreferencesContext.js';
-import { SettingRow } from '../settings/SettingRow.js';
 import { useNotificationPermission } from './useNotificationPermission.js';
 
 function ReminderSwitch({ preferenceName, icon, onEnable }) {
@@ -49,7 +49,7 @@ export function ReminderSettings() {
           onEnable={requestIfUndetermined}
         />
         {status && (
-          <SettingRow
+          <IconRow
             icon={status === 'denied' ? 'notifications-off' : 'notifications'}
             title={t(`permission.${status}.title`)}
             subtitle={t(`permission.${status}.subtitle`)}

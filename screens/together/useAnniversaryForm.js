@@ -3,6 +3,7 @@ import { pick } from 'es-toolkit/object';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { DELETED_RETENTION_DAYS } from '../../constants/limits.js';
 import { useShowToast } from '../../contexts/OverlayContext.js';
 import { useAccount } from '../../contexts/SessionContext.js';
 import { useToday } from '../../contexts/TodayContext.js';
@@ -50,7 +51,7 @@ export function useAnniversaryForm(anniversaryId) {
   function deleteAnniversary() {
     requestDelete(anniversaryId, {
       title: t('delete.title', { title: anniversary.title }),
-      message: t('delete.message'),
+      message: t('delete.message', { dayCount: DELETED_RETENTION_DAYS }),
       deletedMessage: t('delete.done'),
       onDeleted() {
         setHasDeleted(true);

@@ -2,7 +2,7 @@ import { MISSION_TYPES } from '../../../constants/records.js';
 import { computeClaims } from '../../../domain/claims.js';
 import {
   buildMissionFormValues,
-  missionFormSchema,
+  createMissionFormSchema,
   parseTarget,
   pickMissionChanges,
 } from '../../../domain/missions/missionForm.js';
@@ -203,6 +203,7 @@ describe('templates', () => {
 describe('form', () => {
   const mission = createMission();
   const values = buildMissionFormValues(mission, TODAY);
+  const schema = createMissionFormSchema(mission, TODAY);
 
   test.each([
     ['1', 1],
@@ -218,13 +219,20 @@ describe('form', () => {
     ['target', '0'],
     ['periodEnd', '2025-12-31'],
   ])('reports an error on %s when it is "%s"', (field, value) => {
-    const { error } = missionFormSchema.safeParse({ ...values, [field]: value });
+    const { error } = schema.safeParse({ ...values, [field]: value });
 
     expect(error.issues.map(({ path }) => path)).toEqual([[field]]);
   });
 
+  test.each([
+    ['visits', true],
+    ['custom', false],
+  ])('a past period with the type %s is valid: %s', (type, isValid) => {
+    expect(schema.safeParse({ ...values, type, periodEnd: '2026-01-02' }).success).toBe(isValid);
+  });
+
   test('submits both ends of a changed period and no unchanged field', () => {
-    const submitted = missionFormSchema.parse({ ...values, periodEnd: '2026-02-14' });
+    const submitted = schema.parse({ ...values, periodEnd: '2026-02-14' });
 
     expect(pickMissionChanges(mission, submitted)).toEqual({
       periodStart: '2026-01-01',
