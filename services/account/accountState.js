@@ -2,6 +2,7 @@ import { isEqual } from 'es-toolkit/predicate';
 import { createStore } from 'zustand/vanilla';
 import { splitDocumentPath } from '../../domain/documentPaths.js';
 import { isUnsent } from '../../domain/merge.js';
+import { ensureBundledArea } from '../../domain/places/bundledArea.js';
 
 export function createAccountStore(userId) {
   return createStore(() => ({
@@ -44,7 +45,9 @@ export function applyEntryChanges(state, entriesByPath) {
     if (!entry) {
       getWritableCollection(collectionPath).delete(id);
     } else if (!previousDocument || !isEqual(previousDocument, entry.document)) {
-      getWritableCollection(collectionPath).set(id, entry.document);
+      const isPlace = collectionPath.endsWith('/places');
+      const document = isPlace ? ensureBundledArea(entry.document) : entry.document;
+      getWritableCollection(collectionPath).set(id, document);
     }
 
     if (entry && isUnsent(entry)) {

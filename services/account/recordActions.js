@@ -36,34 +36,53 @@ export function createRecordActions({ database, createId, getNowMs }) {
     return document;
   }
 
-  async function editDocument(path, changes, validate = (document) => document) {
-    let document;
-    await database.changeEntries(() => {
-      const entry = database.getEntry(path);
-      if (!entry) {
-        throw new Error(`cannot edit ${path}: no local document has that path`);
-      }
-      document = validate({
-        ...entry.document,
-        ...(typeof changes === 'function' ? changes(entry.document) : changes),
-        updatedAt: getNextUpdatedAt(entry.document, getNowMs()),
-        updatedBy: userId,
-      });
-      return [[path, createPendingEntry(document, entry)]];
+  function buildEditedEntry(path, changes, validate) {
+    const entry = database.getEntry(path);
+    if (!entry) {
+      throw new Error(`cannot edit ${path}: no local document has that path`);
+    }
+    const document = validate({
+      ...entry.document,
+      ...(typeof changes === 'function' ? changes(entry.document) : changes),
+      updatedAt: getNextUpdatedAt(entry.document, getNowMs()),
+      updatedBy: userId,
     });
+    return createPendingEntry(document, entry);
+  }
+
+  async function editDocuments(edits, validate = (document) => document) {
+    let entries;
+    await database.changeEntries(() => {
+      entries = edits.map(([path, changes]) => [path, buildEditedEntry(path, changes, validate)]);
+      return entries;
+    });
+    return entries.map(([, { document }]) => document);
+  }
+
+  async function editDocument(path, changes) {
+    const [document] = await editDocuments([[path, changes]]);
     return document;
   }
 
+  /** Applies every `[id, changes]` of `edits` in one storage write, and resolves with the records. */
+  function updateRecords(collection, edits) {
+    return editDocuments(
+      edits.map(([id, changes]) => [buildRecordPath(getCoupleId(), collection, id), changes]),
+      (record) => RECORD_SCHEMAS[collection].parse(record),
+    );
+  }
+
   /** Applies `changes` to the latest version. `changes` may be a function of that version. */
-  function updateRecord(collection, id, changes) {
-    const path = buildRecordPath(getCoupleId(), collection, id);
-    return editDocument(path, changes, (record) => RECORD_SCHEMAS[collection].parse(record));
+  async function updateRecord(collection, id, changes) {
+    const [record] = await updateRecords(collection, [[id, changes]]);
+    return record;
   }
 
   return {
     createId,
     createRecord,
     updateRecord,
+    updateRecords,
     deleteRecord: (collection, id) => updateRecord(collection, id, { deleted: true }),
     restoreRecord: (collection, id) => updateRecord(collection, id, { deleted: false }),
     updateNickname: async (nickname) =>

@@ -10,13 +10,15 @@ import {
 import { pickVenueValues } from '../../domain/places/placeForm.js';
 import { selectRecords, selectRecordsById } from '../account/selectors.js';
 
-async function updateOtherVenueRecords(account, place, venueChanges) {
-  const otherPlaces = selectRecords(account.store.getState(), 'places').filter(
-    ({ id, venueId }) => venueId === place.venueId && id !== place.id,
-  );
-  for (const { id } of otherPlaces) {
-    await account.updateRecord('places', id, venueChanges);
+/** Returns an `[id, changes]` pair for each other record of the venue that `changes` affect. */
+function listVenueEdits(state, place, changes) {
+  const venueChanges = pickVenueChanges(changes);
+  if (isEmptyObject(venueChanges)) {
+    return [];
   }
+  return selectRecords(state, 'places')
+    .filter(({ id, venueId }) => venueId === place.venueId && id !== place.id)
+    .map(({ id }) => [id, venueChanges]);
 }
 
 /**
@@ -25,16 +27,17 @@ async function updateOtherVenueRecords(account, place, venueChanges) {
  */
 export async function savePlaceChanges(account, place, values) {
   const changes = computePlaceChanges(place, values);
-  const latestPlace = selectRecordsById(account.store.getState(), 'places').get(place.id);
+  const state = account.store.getState();
+  const latestPlace = selectRecordsById(state, 'places').get(place.id);
   // An empty write would still be the last one, and beat an edit that the partner has yet to send.
   if (isEmptyObject(changes) && !latestPlace.deleted) {
     return latestPlace;
   }
-  const venueChanges = pickVenueChanges(changes);
-  if (!isEmptyObject(venueChanges)) {
-    await updateOtherVenueRecords(account, place, venueChanges);
-  }
-  return account.updateRecord('places', place.id, { ...changes, deleted: false });
+  const [savedPlace] = await account.updateRecords('places', [
+    [place.id, { ...changes, deleted: false }],
+    ...listVenueEdits(state, place, changes),
+  ]);
+  return savedPlace;
 }
 
 function createPlace(account, values, venueId) {
