@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { buildRecordPath } from '../../domain/documentPaths.js';
 import { listServerPlaces, selectSearchResult } from '../support/placeScreens.js';
 import {
@@ -82,6 +83,16 @@ describe('the list', () => {
     await enterText('Name, note or area', '망원');
 
     expect(screen.getByTestId('place-row')).toHaveTextContent(/Cellar/);
+  });
+
+  test('the back button closes the search field on Android', async () => {
+    await openPlacesTab(places);
+    await pressControl('Search');
+
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    const expectedButtonCount = Platform.OS === 'android' ? 1 : 0;
+    expect(screen.queryAllByRole('button', { name: 'Search' })).toHaveLength(expectedButtonCount);
   });
 
   test('a wish shows its possible claim instead of its stored rating', async () => {

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
+import { AccessibilityInfo } from 'react-native';
 import { buildCouplePath, buildRecordPath, buildUserPath } from '../../domain/documentPaths.js';
 import { createTestAdapters } from '../support/createTestAdapters.js';
 import { COUPLE_ID, RECORD_FACTORIES, USER_ID } from '../support/recordFactories.js';
@@ -46,6 +47,17 @@ describe('the nickname', () => {
     expect(screen.getByText('Keep it to 20 characters.')).toBeOnTheScreen();
   });
 
+  test('has its error spoken by a screen reader', async () => {
+    await openSettings();
+    AccessibilityInfo.announceForAccessibility.mockClear();
+
+    await saveNickname('a'.repeat(21));
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Keep it to 20 characters.',
+    );
+  });
+
   test('stays in its form when the disk is full, and saves on the next attempt', async () => {
     const { adapters, server } = await openSettings();
     jest.spyOn(adapters.storage, 'multiSet').mockRejectedValueOnce(new Error('disk full'));
@@ -74,6 +86,15 @@ test('choosing Korean translates the open screen', async () => {
   await pressControl('한국어', 'radio');
 
   expect(screen.getByRole('heading', { name: '설정' })).toBeOnTheScreen();
+});
+
+test('choosing a theme applies it to native UI', async () => {
+  const { adapters } = await openSettings();
+
+  await pressControl(/Theme/);
+  await pressControl(/Dark/, 'radio');
+
+  expect(adapters.appearance.setTheme).toHaveBeenLastCalledWith('dark');
 });
 
 test('blocked location access links to the system settings', async () => {

@@ -12,7 +12,7 @@ export function SearchField({ label, onChangeQuery, style, ...inputProps }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const inputRef = useRef(null);
-  const [hasText, setHasText] = useState(Boolean(inputProps.defaultValue));
+  const [hasText, setHasText] = useState(false);
 
   function handleChangeText(text) {
     setHasText(text !== '');

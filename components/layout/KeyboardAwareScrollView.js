@@ -29,5 +29,19 @@ export function KeyboardAwareScrollView({ ref, ...props }) {
     return () => subscription.remove();
   }, []);
 
-  return <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" {...props} />;
+  // A multiline input grows as the user types.
+  function handleContentSizeChange() {
+    if (Keyboard.isVisible()) {
+      revealFocusedInput(scrollViewRef.current);
+    }
+  }
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      onContentSizeChange={handleContentSizeChange}
+      keyboardShouldPersistTaps="handled"
+      {...props}
+    />
+  );
 }

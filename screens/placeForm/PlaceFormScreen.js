@@ -37,7 +37,7 @@ function StatusControl() {
 /** `place` is the version that the form opened, and null in the mode `add`. */
 function PlaceForm({ mode, place, isDeleted, initialValues }) {
   const { t } = useTranslation('placeForm');
-  const { scrollProps, nameCardProps, noteCardProps, scrollToTop } = useFormScroll();
+  const { scrollProps, nameCardProps, scrollToTop } = useFormScroll();
   const { form, textKey, reloadTexts } = usePlaceForm({ mode, place, initialValues });
   const locationField = useLocationField(form, { onNameReplaced: reloadTexts });
   const venueMatch = useVenueMatch(form, place);
@@ -79,7 +79,7 @@ function PlaceForm({ mode, place, isDeleted, initialValues }) {
           ) : (
             <FixedVenueCard place={place} />
           )}
-          <VisitCard textKey={textKey} {...noteCardProps} />
+          <VisitCard textKey={textKey} />
         </ScrollContent>
       </Screen>
     </FormProvider>

@@ -23,14 +23,14 @@ function VisitDateField() {
   );
 }
 
-export function VisitCard({ textKey, ...cardProps }) {
+export function VisitCard({ textKey }) {
   const { t } = useTranslation('placeForm');
   const { control } = useFormContext();
   const status = useWatch({ name: 'status' });
   const isWish = status === 'wish';
 
   return (
-    <Card style={styles.card} {...cardProps}>
+    <Card style={styles.card}>
       {isWish ? (
         <FieldRow label={t('wish.notVisited')} hint={t('wish.rateLater')} />
       ) : (

@@ -1,24 +1,22 @@
 import { useRef } from 'react';
 
 /**
- * Keeps the focused text field in view when the keyboard shrinks the scroll view. `nameCardProps`
- * and `noteCardProps` go on the cards that hold the fields, which receive their focus events.
+ * Scrolls the focused name's card to the top when the keyboard shrinks the scroll view, so that its
+ * suggestions are visible too. `nameCardProps` go on that card, which receives the focus events.
  */
 export function useFormScroll() {
   const scrollViewRef = useRef(null);
-  const focusedFieldNameRef = useRef(null);
+  const isNameFocusedRef = useRef(false);
   const nameCardOffsetRef = useRef(0);
 
-  function revealFocusedField() {
-    if (focusedFieldNameRef.current === 'name') {
+  function revealNameCard() {
+    if (isNameFocusedRef.current) {
       scrollViewRef.current.scrollTo({ y: nameCardOffsetRef.current });
-    } else if (focusedFieldNameRef.current === 'note') {
-      scrollViewRef.current.scrollToEnd();
     }
   }
 
-  function setFocusedField(fieldName) {
-    focusedFieldNameRef.current = fieldName;
+  function setNameFocused(isFocused) {
+    isNameFocusedRef.current = isFocused;
   }
 
   function measureNameCard({ nativeEvent }) {
@@ -27,15 +25,17 @@ export function useFormScroll() {
 
   function scrollToTop() {
     // A field that is remounted while focused reports no blur.
-    setFocusedField(null);
+    setNameFocused(false);
     scrollViewRef.current?.scrollTo({ y: 0 });
   }
 
-  const onBlur = () => setFocusedField(null);
   return {
-    scrollProps: { ref: scrollViewRef, onLayout: revealFocusedField },
-    nameCardProps: { onFocus: () => setFocusedField('name'), onBlur, onLayout: measureNameCard },
-    noteCardProps: { onFocus: () => setFocusedField('note'), onBlur },
+    scrollProps: { ref: scrollViewRef, onLayout: revealNameCard },
+    nameCardProps: {
+      onFocus: () => setNameFocused(true),
+      onBlur: () => setNameFocused(false),
+      onLayout: measureNameCard,
+    },
     scrollToTop,
   };
 }
