@@ -50,6 +50,8 @@ export const DARK_THEME = {
   headerGradient: ['#46309F', '#281B6B'],
   colors: {
     ...SHARED_COLORS,
+    firstPartner: '#6F55F0',
+    scrim: 'rgba(0, 0, 0, 0.7)',
     link: '#B3A3FF',
     accent: '#FF7DA1',
     accentText: '#FF7DA1',

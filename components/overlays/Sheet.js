@@ -105,7 +105,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingLeft: SPACING.xl,
     paddingRight: SPACING.sm,
   },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: 6 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.xl },
   footer: { gap: SPACING.sm, paddingTop: SPACING.lg, paddingHorizontal: SPACING.xl },
 }));
