@@ -18,6 +18,12 @@ export function createSeededCouple({ names, startDate, buildRecords } = {}) {
   });
 }
 
+/** Loads the preview with `login` as the only account that its sign-in offers. */
+export async function openPreview(page, login) {
+  await page.addInitScript((testLogins) => Object.assign(window, { testLogins }), [login]);
+  await page.goto('/');
+}
+
 export const test = baseTest.extend({
   /**
    * `openPhone(login, contextOptions)` resolves with a page that has storage of its own and is
@@ -37,11 +43,7 @@ export const test = baseTest.extend({
           errorMessages.push(message.text());
         }
       });
-      await page.addInitScript(
-        (testLogins) => Object.assign(window, { testLogins }),
-        [login ?? createLogin('Jiwoo')],
-      );
-      await page.goto('/');
+      await openPreview(page, login ?? createLogin('Jiwoo'));
       if (login) {
         await page.getByRole('button', { name: /Google/ }).click();
         await page.getByRole('button', { name: login.name }).click();

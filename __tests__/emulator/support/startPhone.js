@@ -1,105 +1,11 @@
-// A phone is the app's real session and Firebase SDK on the emulators, with storage in memory.
-import { randomUUID } from 'node:crypto';
-import { deleteApp, initializeApp } from 'firebase/app';
-import { initializeAuth, inMemoryPersistence } from 'firebase/auth';
-import { disableNetwork, getFirestore, setLogLevel } from 'firebase/firestore';
-import { getFunctions } from 'firebase/functions';
-import { createBackend } from '../../../api/createBackend.js';
-import { FUNCTIONS_REGION } from '../../../constants/backend.js';
-import { connectEmulators } from '../../../dev/shared/connectEmulators.js';
-import { readEmulatorAddress } from '../../../dev/shared/emulatorSettings.js';
-import { createTestIdToken } from '../../../dev/shared/testLogins.js';
-import {
-  selectCoupleId,
-  selectIsDownloading,
-  selectRecords,
-  selectRecordsById,
-} from '../../../services/account/selectors.js';
-import { createSession } from '../../../services/session.js';
-import { flushOutbox } from '../../../services/sync/flushOutbox.js';
-import { createFakeConnectivity } from '../../support/createFakeConnectivity.js';
-import { createMemoryStorage } from '../../support/createMemoryStorage.js';
-import { waitUntil } from './waitUntil.js';
+import { launchPhone } from './launchPhone.js';
 
-// The SDK logs every write that the rules refuse, which tests cause on purpose.
-setLogLevel('silent');
+const phones = [];
+afterEach(() => Promise.all(phones.splice(0).map((phone) => phone.stop())));
 
-const runningPhones = new Set();
-afterEach(() => Promise.all([...runningPhones].map((phone) => phone.stop())));
-
-function createFirebase(options) {
-  const app = initializeApp(options, randomUUID());
-  return {
-    auth: initializeAuth(app, { persistence: inMemoryPersistence }),
-    firestore: getFirestore(app),
-    functions: getFunctions(app, FUNCTIONS_REGION),
-  };
-}
-
-function hasDownloaded(state) {
-  return state.hasCheckedProfile && !(selectCoupleId(state) && selectIsDownloading(state));
-}
-
-/**
- * Launches a phone that is signed in as `login`, and resolves once it has its first download. The
- * phone stops after the test. To restart one, call `stop` and pass its `storage` to a new phone.
- * `overrideBackend(backend)` returns backend methods to replace.
- */
-export async function startPhone(
-  login,
-  { storage = createMemoryStorage(), isOnline = true, getNowMs = Date.now, overrideBackend } = {},
-) {
-  const firebase = connectEmulators(createFirebase, readEmulatorAddress(process.env));
-  const backend = createBackend(firebase);
-  await backend.signInWithIdToken(createTestIdToken(login));
-
-  const connectivity = createFakeConnectivity();
-  const reportError = jest.fn();
-  const session = createSession({
-    backend: { ...backend, ...overrideBackend?.(backend) },
-    storage,
-    connectivity,
-    identityProvider: { signOut: async () => {} },
-    createId: randomUUID,
-    getNowMs,
-    reportError,
-  });
-
-  const phone = {
-    session,
-    backend,
-    storage,
-    reportError,
-    get account() {
-      return session.store.getState().account;
-    },
-    getState: () => phone.account.store.getState(),
-    listRecords: (collection) => selectRecords(phone.getState(), collection),
-    getRecord: (collection, id) => selectRecordsById(phone.getState(), collection).get(id),
-    flushOutbox: () => flushOutbox(phone.account.store),
-    waitForDownload: () => waitUntil(() => phone.account && hasDownloaded(phone.getState())),
-
-    async goOffline() {
-      await disableNetwork(firebase.firestore);
-      connectivity.setOnline(false);
-    },
-
-    // The session enables Firestore's network itself when connectivity returns.
-    goOnline: () => connectivity.setOnline(true),
-
-    async stop() {
-      runningPhones.delete(phone);
-      stopSession();
-      await waitUntil(() => !phone.account);
-      await deleteApp(firebase.auth.app);
-    },
-  };
-
-  if (!isOnline) {
-    await phone.goOffline();
-  }
-  const stopSession = session.start();
-  runningPhones.add(phone);
-  await (isOnline ? phone.waitForDownload() : waitUntil(() => phone.account));
+/** Like launchPhone, but `reportError` is a mock and the phone stops after the test. */
+export async function startPhone(login, options) {
+  const phone = await launchPhone(login, { ...options, reportError: jest.fn() });
+  phones.push(phone);
   return phone;
 }
