@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit/array';
 import { compareStrings } from '../utils/text.js';
 
 export function isVisit(place) {
@@ -15,4 +16,17 @@ export function compareVisits(first, second) {
     first.createdAt - second.createdAt ||
     compareStrings(first.id, second.id)
   );
+}
+
+/**
+ * Returns `items` in the reverse order of compareVisits. Grouping them by day first replaces most
+ * comparator calls, which Hermes interprets, with a native sort of the dates.
+ */
+export function sortByNewestVisit(items, getVisit = (item) => item) {
+  const itemsByDate = groupBy(items, (item) => getVisit(item).visitedAt);
+  const compareNewestFirst = (first, second) => compareVisits(getVisit(second), getVisit(first));
+  return Object.keys(itemsByDate)
+    .sort()
+    .reverse()
+    .flatMap((date) => itemsByDate[date].sort(compareNewestFirst));
 }

@@ -1,16 +1,13 @@
-import { toSearchKey } from '../search/searchKey.js';
-import { compareVisits, isVisit, isWish } from '../visits.js';
+import { toSearchKey, toSearchKeys } from '../search/searchKey.js';
+import { isVisit, isWish, sortByNewestVisit } from '../visits.js';
 
 /** Returns `searchPlaces(query)`, which matches names and lists visits newest first, then wishes. */
 export function createPlaceSearch(places) {
-  const newestVisits = places.filter(isVisit).sort(compareVisits).reverse();
-  const candidates = [...newestVisits, ...places.filter(isWish)].map((place) => ({
-    place,
-    nameKey: toSearchKey(place.name),
-  }));
+  const candidates = [...sortByNewestVisit(places.filter(isVisit)), ...places.filter(isWish)];
+  const nameKeys = toSearchKeys(candidates.map(({ name }) => name));
 
   return function searchPlaces(query) {
     const queryKey = toSearchKey(query);
-    return candidates.filter(({ nameKey }) => nameKey.includes(queryKey)).map(({ place }) => place);
+    return candidates.filter((_place, index) => nameKeys[index].includes(queryKey));
   };
 }

@@ -1,19 +1,20 @@
-import { compareVisits } from '../visits.js';
+import { groupBy } from 'es-toolkit/array';
+import { sortByNewestVisit } from '../visits.js';
 
-function compareNewestFirst(firstVenue, secondVenue) {
-  return compareVisits(secondVenue.place, firstVenue.place);
+function listNewestFirst(venues, isIncluded) {
+  return sortByNewestVisit(Array.from(venues.values()).filter(isIncluded), ({ place }) => place);
 }
 
 /** Lists the visited `venues` that have stars, by stars and then by newest visit. */
 export function rankVenues(venues) {
-  return Array.from(venues.values())
-    .filter((venue) => venue.stars !== null)
-    .sort((first, second) => second.stars - first.stars || compareNewestFirst(first, second));
+  const ratedVenues = listNewestFirst(venues, ({ stars }) => stars !== null);
+  // An object lists integer keys in ascending order.
+  return Object.values(groupBy(ratedVenues, ({ stars }) => stars))
+    .reverse()
+    .flat();
 }
 
 /** Lists the visited `venues` that have no stars, by newest visit. */
 export function listUnratedVenues(venues) {
-  return Array.from(venues.values())
-    .filter((venue) => venue.stars === null && venue.visits.length > 0)
-    .sort(compareNewestFirst);
+  return listNewestFirst(venues, ({ stars, visits }) => stars === null && visits.length > 0);
 }

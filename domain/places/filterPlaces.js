@@ -1,6 +1,6 @@
 import { memoize } from 'es-toolkit/function';
 import { getArea } from '../areas/areaCatalog.js';
-import { toSearchKey, toWordKeys } from '../search/searchKey.js';
+import { toSearchKeys, toWordKeys } from '../search/searchKey.js';
 
 // No search key contains it, so a match cannot span two fields.
 const FIELD_SEPARATOR = '\n';
@@ -15,29 +15,40 @@ export function matchesFilters({ category, grade }, filters) {
   );
 }
 
+const listAreaKeys = memoize((areaCode) => {
+  const { nameKo, nameEn } = getArea(areaCode);
+  return toSearchKeys([nameKo, nameEn]);
+});
+
 const getAreaSearchText = memoize((dongCode) => {
   const { districtCode, regionCode } = getArea(dongCode);
   return [dongCode, districtCode, regionCode]
-    .flatMap((areaCode) => [getArea(areaCode).nameKo, getArea(areaCode).nameEn])
-    .map((name) => toSearchKey(name))
+    .flatMap((code) => listAreaKeys(code))
     .join(FIELD_SEPARATOR);
 });
 
-// An edit replaces the record, so a cached text is never stale.
-const getPlaceSearchText = memoize(
-  ({ name, note, dongCode }) => {
-    const areaText = dongCode ? getAreaSearchText(dongCode) : '';
-    return [toSearchKey(name), toSearchKey(note), areaText].join(FIELD_SEPARATOR);
+const listSearchTexts = memoize(
+  (places) => {
+    const nameKeys = toSearchKeys(places.map(({ name }) => name));
+    const noteKeys = toSearchKeys(places.map(({ note }) => note));
+    return places.map(({ dongCode }, index) => {
+      const areaText = dongCode ? getAreaSearchText(dongCode) : '';
+      return [nameKeys[index], noteKeys[index], areaText].join(FIELD_SEPARATOR);
+    });
   },
   { cache: new WeakMap() },
 );
 
-/** Keeps the places that pass `filters` and have every word of `query` in name, note or area. */
+/**
+ * Keeps the places that pass `filters` and have every word of `query` in name, note or area.
+ * `places` must be immutable, because its search keys are cached.
+ */
 export function filterPlaces(places, { filters, query }) {
   const wordKeys = toWordKeys(query);
+  const searchTexts = wordKeys.length > 0 ? listSearchTexts(places) : [];
   return places.filter(
-    (place) =>
+    (place, index) =>
       matchesFilters(place, filters) &&
-      wordKeys.every((wordKey) => getPlaceSearchText(place).includes(wordKey)),
+      wordKeys.every((wordKey) => searchTexts[index].includes(wordKey)),
   );
 }

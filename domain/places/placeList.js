@@ -1,15 +1,15 @@
 import { GRADES } from '../../constants/records.js';
 import { getCalendarMonth } from '../../utils/calendarDate.js';
 import { compareStrings } from '../../utils/text.js';
-import { compareVisits } from '../visits.js';
+import { sortByNewestVisit } from '../visits.js';
 
 /** The sort orders of each status. A wish hides its grade, so it cannot be sorted by it. */
 export const SORT_ORDERS = { visited: ['date', 'grade', 'name'], wish: ['date', 'name'] };
 
-function compareNewestFirst(first, second) {
-  return first.status === 'visited'
-    ? compareVisits(second, first)
-    : second.createdAt - first.createdAt;
+function sortNewestFirst(places) {
+  return places[0]?.status === 'visited'
+    ? sortByNewestVisit(places)
+    : [...places].sort((first, second) => second.createdAt - first.createdAt);
 }
 
 function getGradeRank({ grade }) {
@@ -28,7 +28,7 @@ const SECTION_KEY_GETTERS = {
 
 /** Returns a sorted copy of `places`, which share one status. Ties put the newest first. */
 export function sortPlaces(places, sortOrder) {
-  const newestFirst = [...places].sort(compareNewestFirst);
+  const newestFirst = sortNewestFirst(places);
   if (sortOrder === 'date') {
     return newestFirst;
   }

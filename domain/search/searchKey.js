@@ -51,6 +51,7 @@ const removeVowelsAndFinals = createJamoReplacer(
 const IGNORED_CHARACTERS_PATTERN =
   /[!-/:-@[-`{-\u00bf\u0300-\u036f\u119e\u11a2\u2000-\u206f\u3000-\u303f]+/g;
 const INITIALS_ONLY_PATTERN = /^[\u1100-\u1112][\u1100-\u1112\d]*$/;
+const NON_SPACE_WHITESPACE_PATTERN = /[^\S ]+/g;
 const JAMO_PATTERN = /[\u1100-\u11c2]/;
 
 function decomposeText(text) {
@@ -76,7 +77,13 @@ export function toInitials(text) {
  * ignores case, width, spacing, punctuation, diacritics and unfinished Hangul composition.
  */
 export function toSearchKey(text) {
-  return toKeystrokes(text).replace(/\s+/g, '');
+  return toSearchKeys([text])[0];
+}
+
+/** Returns the search key of each of `texts`, with one pass per jamo over all of them. */
+export function toSearchKeys(texts) {
+  const lines = texts.map((text) => text.replace(NON_SPACE_WHITESPACE_PATTERN, ''));
+  return toKeystrokes(lines.join('\n')).split('\n', texts.length);
 }
 
 /** Returns the search key of each word of `query`. */

@@ -1,6 +1,6 @@
 import { assemble, disassemble } from 'es-hangul';
 import fc from 'fast-check';
-import { toSearchKey } from '../../../../domain/search/searchKey.js';
+import { toSearchKey, toSearchKeys } from '../../../../domain/search/searchKey.js';
 
 test.each([
   ['case', 'YEONNAM', 'yeonnam'],
@@ -17,6 +17,10 @@ test.each([
 
 test('keeps the letters of other scripts', () => {
   expect(toSearchKey('一蘭 すし')).toBe('一蘭すし');
+});
+
+test('toSearchKeys returns one key per text, even for a text with line breaks', () => {
+  expect(toSearchKeys(['A\nB', '', 'C d'])).toEqual(['ab', '', 'cd']);
 });
 
 test('each stage of composing a Hangul word is a prefix of its key', () => {
