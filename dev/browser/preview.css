@@ -4,13 +4,15 @@ body {
   -webkit-font-smoothing: antialiased;
 }
 
-/* A phone draws neither focus rings on text inputs nor permanent scroll bars. */
+/* A phone has no focus rings on text inputs, no permanent scroll bars and no selectable labels. */
 input,
 textarea {
   outline: none;
+  user-select: text;
 }
 * {
   scrollbar-width: none;
+  user-select: none;
 }
 
 .desk {

@@ -7,21 +7,24 @@ import { createThemedStyles } from '../../contexts/ThemeContext.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useIsDownloading } from '../../hooks/useSyncState.js';
 
-/** Explains the long press until the couple has a place. Touches pass through it to the map. */
+/**
+ * Until there is a place, says that records are downloading or explains the long press. Touches pass
+ * through it to the map.
+ */
 export function FirstPlaceHint() {
   const { t } = useTranslation('map');
   const styles = useStyles();
   const hasPlaces = useRecords('places').length > 0;
   const isDownloading = useIsDownloading();
 
-  if (hasPlaces || isDownloading) {
+  if (hasPlaces) {
     return null;
   }
   return (
     <View style={styles.hint}>
-      <Icon name="finger-print" size={26} color="onPrimary" />
+      <Icon name={isDownloading ? 'cloud-download' : 'finger-print'} size={26} color="onPrimary" />
       <Text variant="captionStrong" color="onPrimary" style={styles.message}>
-        {t('firstPlaceHint')}
+        {t(isDownloading ? 'sync:summary.downloading.title' : 'firstPlaceHint')}
       </Text>
     </View>
   );

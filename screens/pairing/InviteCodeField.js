@@ -37,6 +37,7 @@ export function InviteCodeField({ control, serverError, onEdit, onSubmit }) {
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
+          autoFocus
           returnKeyType="go"
           onChangeText={handleChangeText}
           onFocus={() => setIsFocused(true)}

@@ -1,7 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useShowDialog } from '../../contexts/OverlayContext.js';
 import { usePreference } from '../../contexts/PreferencesContext.js';
+import { useAccountState } from '../../contexts/SessionContext.js';
 import { useCouple } from '../../hooks/useCouple.js';
+import { selectUser } from '../../services/account/selectors.js';
 import { PairedDialog, PartnerLeftDialog } from './PartnerDialogs.js';
 
 function useSetRemindersEnabled() {
@@ -24,6 +26,10 @@ export function PartnerChangeObserver() {
   const showDialog = useShowDialog();
   const setRemindersEnabled = useSetRemindersEnabled();
   const coupleId = couple?.id ?? null;
+  // The dialog names the partner, whose profile arrives after their membership.
+  const isAwaitingProfile = useAccountState(
+    (state) => partnerId !== null && !selectUser(state, partnerId),
+  );
 
   const announceChange = useEffectEvent(() => {
     setSeenMembership({ userId, coupleId, partnerId });
@@ -41,8 +47,10 @@ export function PartnerChangeObserver() {
   });
 
   useEffect(() => {
-    announceChange();
-  }, [coupleId, partnerId]);
+    if (!isAwaitingProfile) {
+      announceChange();
+    }
+  }, [coupleId, partnerId, isAwaitingProfile]);
 
   return null;
 }

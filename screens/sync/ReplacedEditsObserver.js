@@ -7,6 +7,7 @@ import { Dialog } from '../../components/overlays/Dialog.js';
 import { useShowDialog } from '../../contexts/OverlayContext.js';
 import { useAccount, useAccountState } from '../../contexts/SessionContext.js';
 import { parseDocumentPath } from '../../domain/documentPaths.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useMember } from '../../hooks/useCouple.js';
 import { DocumentRow } from './DocumentRow.js';
 
@@ -27,14 +28,29 @@ function ReplacedEditRow({ path, document }) {
 function ReplacedEditsDialog({ onClose }) {
   const { t } = useTranslation('sync');
   const replacedEdits = useAccountState((state) => state.replacedEdits);
+  const { reapplyReplacedEdit } = useAccount();
   const count = replacedEdits.length;
+
+  const [reapplyEdits] = useAsyncAction(async () => {
+    await Promise.all(replacedEdits.map(reapplyReplacedEdit));
+    onClose();
+  });
 
   return (
     <Dialog
       illustration={<IconTile icon="sync" size={56} />}
       title={t('replaced.title', { count })}
       message={t('replaced.message', { count })}
-      actions={<Button label={t('replaced.dismiss')} onPress={onClose} />}
+      actions={
+        <>
+          <Button label={t('replaced.dismiss')} onPress={onClose} />
+          <Button
+            variant="secondary"
+            label={t('replaced.reapply', { count })}
+            onPress={reapplyEdits}
+          />
+        </>
+      }
       onClose={onClose}
     >
       <View>

@@ -31,15 +31,15 @@ function useScheduledReminders() {
   useOnForeground(reconcileReminders);
 }
 
-/** Shows one toast when reminders become due. It waits for any other toast, which may hold Undo. */
+/** Shows one toast when reminders become due, after any dialog and any toast, which may hold Undo. */
 function useReminderToast(onView) {
   const { t, i18n } = useTranslation('reminders');
   const navigation = useNavigation();
   const today = useToday();
   const showToast = useShowToast();
-  const hasToast = useOverlayState((state) => state.toast !== null);
+  const hasOverlay = useOverlayState(({ toast, dialogs }) => toast !== null || dialogs.length > 0);
   const [reminders, markAnnounced] = useDueReminders('announcedReminderIds');
-  const shouldAnnounce = reminders.length > 0 && !hasToast;
+  const shouldAnnounce = reminders.length > 0 && !hasOverlay;
 
   const announceReminders = useEffectEvent(() => {
     markAnnounced(reminders);

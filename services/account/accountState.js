@@ -13,7 +13,7 @@ export function createAccountStore(userId) {
     outbox: new Map(),
     /** Maps a collection path to its download cursor. */
     cursors: new Map(),
-    /** `{ path, document }` for each unsent edit that lost, until the user has been told. */
+    /** `{ path, document, replacedDocument }` for each unsent edit that lost, until dismissed. */
     replacedEdits: [],
     isDeviceOnline: true,
     isServerReachable: true,

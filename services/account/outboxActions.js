@@ -1,9 +1,15 @@
 import { parseDocumentPath } from '../../domain/documentPaths.js';
-import { createPendingEntry, createSyncedEntry, isPurged } from '../../domain/merge.js';
+import {
+  createPendingEntry,
+  createSyncedEntry,
+  getNextUpdatedAt,
+  isPurged,
+  mergeServerDocument,
+} from '../../domain/merge.js';
 import { assignAuthor } from '../../domain/recordAuthor.js';
 
 /** Returns what the user can do about unsent entries. None of it needs a connection. */
-export function createOutboxActions({ database, createId }) {
+export function createOutboxActions({ database, createId, getNowMs }) {
   const { userId } = database.store.getState();
 
   /** Does nothing if a download or an edit has settled the entry since the user saw it. */
@@ -23,6 +29,18 @@ export function createOutboxActions({ database, createId }) {
     ];
   }
 
+  /** Saves one of the store's `replacedEdits` again, on top of the version that replaced it. */
+  function reapplyReplacedEdit({ path, replacedDocument }) {
+    return database.changeEntries(() => {
+      const latestEntry = database.getEntry(path);
+      const updatedAt = getNextUpdatedAt(latestEntry.document, getNowMs());
+      const editedEntry = createPendingEntry({ ...replacedDocument, updatedAt }, latestEntry);
+      // The merge keeps server-only fields and a mission's completion.
+      const { collection } = parseDocumentPath(path);
+      return [[path, mergeServerDocument(collection, editedEntry, latestEntry.document).entry]];
+    });
+  }
+
   return {
     /** Uploads a failed entry again, as a new record if the server has purged the original. */
     retryFailedEntry: (path) =>
@@ -38,6 +56,7 @@ export function createOutboxActions({ database, createId }) {
         [path, serverDocument && createSyncedEntry(serverDocument)],
       ]),
 
+    reapplyReplacedEdit,
     dismissReplacedEdits: () => database.store.setState({ replacedEdits: [] }),
   };
 }

@@ -6,15 +6,19 @@ import { mergeServerDocument } from '../../domain/merge.js';
  * the replaced edits in the store so that the user is told.
  */
 export async function commitMerges(database, computeMerges) {
-  let merges;
+  let replacedEdits;
   await database.changeEntries(() => {
-    merges = computeMerges();
+    const merges = computeMerges();
+    replacedEdits = merges
+      .filter(([, { hasReplacedEdit }]) => hasReplacedEdit)
+      .map(([path, { entry }]) => ({
+        path,
+        document: entry.document,
+        replacedDocument: database.getEntry(path).document,
+      }));
     return merges.map(([path, { entry }]) => [path, entry]);
   });
 
-  const replacedEdits = merges
-    .filter(([, { hasReplacedEdit }]) => hasReplacedEdit)
-    .map(([path, { entry }]) => ({ path, document: entry.document }));
   if (replacedEdits.length > 0) {
     database.store.setState((state) => ({
       replacedEdits: [...state.replacedEdits, ...replacedEdits],

@@ -107,6 +107,18 @@ test('Discard removes a refused record that never reached the server', async () 
   expect(phone.getRecord('places', id)).toBeUndefined();
 });
 
+test('an edit that a newer version replaced uploads when it is reapplied', async () => {
+  rejectNextCall('updateDocument', 'unavailable');
+  await editPlace();
+  server.setDocument(PLACE_PATH, { ...PLACE, name: 'Newer', updatedAt: Date.now() + 60_000 });
+  await flushPromises();
+
+  await phone.account.reapplyReplacedEdit(phone.getState().replacedEdits[0]);
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(getServerName()).toBe('Edited');
+});
+
 describe('a refused edit', () => {
   beforeEach(async () => {
     rejectNextCall('updateDocument', 'permission-denied');
