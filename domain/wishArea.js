@@ -32,3 +32,9 @@ export function listWishesIn(dongCode, places) {
 export function findWishArea(dongCode, places) {
   return listWishesIn(dongCode, places).find((wish) => wish.isWishArea);
 }
+
+/** Returns the wish of `spin`, which may have been given an exact location since, or undefined. */
+export function findSpinWish({ dongCode, saved }, places) {
+  const wishes = listWishesIn(dongCode, places);
+  return findWishArea(dongCode, wishes) ?? (saved ? wishes[0] : undefined);
+}

@@ -1,7 +1,11 @@
-import { MAX_PLACE_NAME_LENGTH } from '../../constants/limits.js';
+import { MAX_NOTE_LENGTH } from '../../constants/limits.js';
+import { adminFirestore } from '../../dev/sampleData/emulatorAdmin.js';
+import { buildRecordPath } from '../../domain/documentPaths.js';
 import { createSeededCouple } from '../e2e/support/fixtures.js';
 import { createPlace, createWish, LOCATIONS } from '../support/recordFactories.js';
 import { createSampleCouple, test } from './fixtures.js';
+
+const LONGEST_NAME = 'The little kissaten behind the station, up the narrow stairs';
 
 /** Returns shorthands that find the controls of `page` by translation key. */
 function bindControls(page, t) {
@@ -114,11 +118,8 @@ test('the first place', async ({ openPhone, captureScreen, t }) => {
 });
 
 test('a place abroad and a wish area', async ({ openPhone, captureScreen, t }) => {
-  const longName = 'The little kissaten behind the station '
-    .repeat(2)
-    .slice(0, MAX_PLACE_NAME_LENGTH);
   const places = [
-    createPlace({ ...LOCATIONS.tokyo, name: longName, grade: 'B' }),
+    createPlace({ ...LOCATIONS.tokyo, name: LONGEST_NAME, grade: 'B' }),
     createWish({ ...LOCATIONS.haeundae, name: '우동', category: 'other', isWishArea: true }),
   ];
   const { logins } = await createSeededCouple({ buildRecords: () => ({ places }) });
@@ -126,11 +127,51 @@ test('a place abroad and a wish area', async ({ openPhone, captureScreen, t }) =
   const { pressControl, openRow } = bindControls(page, t);
 
   await pressControl('tabs.Places', 'tab');
-  await openRow(longName);
+  await openRow(LONGEST_NAME);
   await captureScreen(page, 'places-abroad');
   await pressControl('actions.back');
   await pressControl('places:segments.wishlist', 'tab');
   await openRow('우동');
   await pressControl('places:detail.markVisited');
   await captureScreen(page, 'placeForm-wishArea');
+});
+
+test('the longest texts, then a deletion by the partner', async ({
+  openPhone,
+  captureScreen,
+  t,
+}) => {
+  const place = createPlace({
+    ...LOCATIONS.cheongdam,
+    name: LONGEST_NAME,
+    note: 'We stayed until closing. '.repeat(20).slice(0, MAX_NOTE_LENGTH),
+    michelinId: 'm097',
+    stars: 5,
+    grade: 'S',
+  });
+  const places = [
+    place,
+    { ...place, id: 'runner-up', venueId: 'runner-up', michelinId: 'm001', stars: 4 },
+  ];
+  const { coupleId, logins } = await createSeededCouple({ buildRecords: () => ({ places }) });
+  const page = await openPhone(logins[0]);
+  const { pressControl } = bindControls(page, t);
+
+  await pressControl('tabs.Places', 'tab');
+  await pressControl('places:segments.wishlist', 'tab');
+  await page.getByText(t('places:empty.wish.message')).waitFor();
+  await captureScreen(page, 'places-wishlistEmpty');
+  await pressControl('places:segments.ourMichelin', 'tab');
+  await captureScreen(page, 'michelin-ours-longest');
+  await page.getByText(t('michelin:ours.numberOne')).click();
+  await captureScreen(page, 'places-longest');
+
+  await pressControl('actions.edit');
+  await adminFirestore
+    .doc(buildRecordPath(coupleId, 'places', place.id))
+    .update({ deleted: true, updatedAt: Date.now(), syncedAt: new Date() });
+  await page.getByText(t('placeForm:deletedMeanwhile')).waitFor();
+  await captureScreen(page, 'placeForm-deleted');
+  await pressControl('actions.close');
+  await captureScreen(page, 'places-deleted');
 });

@@ -1,33 +1,11 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
-import { getAreaLevel } from '../../domain/areas/areaCatalog.js';
-import { summarizeAreaVisits } from '../../domain/territory/areaSummary.js';
+import { useAreaVisits } from '../../hooks/useAreaVisits.js';
 import { useFormatDate } from '../../hooks/useFormatDate.js';
-import { useRecords } from '../../hooks/useRecords.js';
-import { Badge } from '../base/Badge.js';
 import { Text } from '../base/Text.js';
 import { AreaTile } from './AreaOutline.js';
-
-/** Returns the result of summarizeAreaVisits for the couple's places. */
-export function useAreaVisits(areaCode) {
-  const places = useRecords('places');
-  return useMemo(() => summarizeAreaVisits(places, areaCode), [places, areaCode]);
-}
-
-export function AreaStatusBadge({ areaCode, visitCount, style }) {
-  const { t } = useTranslation('territory');
-  // Only dongs and regions can be claimed.
-  const keyPrefix = getAreaLevel(areaCode) === 'district' ? 'visitStatus' : 'claimStatus';
-
-  if (visitCount === 0) {
-    return <Badge tone="accent" label={t(`${keyPrefix}.none`)} style={style} />;
-  }
-  return (
-    <Badge icon="flag" label={t(`${keyPrefix}.visits`, { count: visitCount })} style={style} />
-  );
-}
+import { AreaStatusBadge } from './AreaStatusBadge.js';
 
 /** An area's outline beside its status and its first visit. */
 export function AreaSummary({ areaCode }) {

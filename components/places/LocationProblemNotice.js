@@ -9,7 +9,7 @@ import { Notice } from '../base/Notice.js';
 const PROBLEMS_FIXED_IN_SETTINGS = ['denied', 'blocked', 'approximate'];
 
 /** Explains a `problem` of useCurrentLocation, or `approximate`. Renders nothing for null. */
-export function LocationProblemNotice({ problem, onRetry }) {
+export function LocationProblemNotice({ problem, onRetry, style }) {
   const { t } = useTranslation('places');
   const { location } = useAdapters();
   const [openSettings] = useAsyncAction(location.openSettings, 'common:errors.openFailed');
@@ -18,19 +18,21 @@ export function LocationProblemNotice({ problem, onRetry }) {
     return null;
   }
   return (
-    <Notice icon="navigate-circle" message={t(`locationProblems.${problem}`)}>
-      <View style={styles.actions}>
-        {PROBLEMS_FIXED_IN_SETTINGS.includes(problem) && (
-          <Button
-            variant="text"
-            isCompact
-            label={t('common:actions.openSettings')}
-            onPress={openSettings}
-          />
-        )}
-        <Button variant="text" isCompact label={t('common:actions.retry')} onPress={onRetry} />
-      </View>
-    </Notice>
+    <View style={style}>
+      <Notice icon="navigate-circle" message={t(`locationProblems.${problem}`)}>
+        <View style={styles.actions}>
+          {PROBLEMS_FIXED_IN_SETTINGS.includes(problem) && (
+            <Button
+              variant="text"
+              isCompact
+              label={t('common:actions.openSettings')}
+              onPress={openSettings}
+            />
+          )}
+          <Button variant="text" isCompact label={t('common:actions.retry')} onPress={onRetry} />
+        </View>
+      </Notice>
+    </View>
   );
 }
 

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme.js';
 import { useFormatPlace } from '../../hooks/useFormatPlace.js';
 import { Badge } from '../base/Badge.js';
 import { ListRow } from '../layout/ListRow.js';
@@ -17,7 +18,7 @@ export function PlaceListRow({ place, onPress }) {
   return (
     <View>
       <ListRow
-        leading={<CategoryTile category={place.category} size={40} />}
+        leading={<CategoryTile category={place.category} />}
         title={place.name}
         subtitle={formatPlaceSummary(place)}
         trailing={
@@ -28,6 +29,7 @@ export function PlaceListRow({ place, onPress }) {
           )
         }
         onPress={onPress}
+        style={styles.row}
       >
         {!isWish && <StarRating stars={place.stars} size={12} />}
       </ListRow>
@@ -37,5 +39,6 @@ export function PlaceListRow({ place, onPress }) {
 }
 
 const styles = StyleSheet.create({
+  row: { paddingVertical: SPACING.sm },
   badge: { alignSelf: 'center' },
 });

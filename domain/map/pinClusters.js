@@ -1,7 +1,12 @@
 import { memoize } from 'es-toolkit/function';
 import { clamp } from 'es-toolkit/math';
 import Supercluster from 'supercluster';
-import { computeBounds, computeDistanceMeters, getBoundsCenter } from '../../utils/geometry.js';
+import {
+  computeBounds,
+  computeDistanceMeters,
+  getBoundsCenter,
+  getLongitudeScale,
+} from '../../utils/geometry.js';
 import { createRegionAround } from '../../utils/mapRegion.js';
 import { getTileSpanDegrees, MAX_ZOOM, TILE_SIZE } from './viewport.js';
 
@@ -11,6 +16,8 @@ const MIN_CLOSE_ZOOM = 14;
 // Pins this close stay clustered at MAX_ZOOM.
 const SAME_SPOT_METERS = 18;
 const EXPANSION_MARGIN_SCALE = 2;
+// The radius of the selected pin plus that of an ordinary one.
+const OVERLAP_DISTANCE_POINTS = 36;
 
 function toFeature(pin) {
   return { properties: pin, geometry: { type: 'Point', coordinates: [pin.lng, pin.lat] } };
@@ -50,6 +57,15 @@ export function createPinClusterer(pins) {
       };
     });
   };
+}
+
+/** Omits the `markers` that the larger pin at `location` would partly cover in a viewport. */
+export function omitOverlappedMarkers(markers, location, { degreesPerPoint }) {
+  const longitudeScale = getLongitudeScale(location.lat);
+  return markers.filter(({ lat, lng }) => {
+    const distanceDegrees = Math.hypot((lat - location.lat) / longitudeScale, lng - location.lng);
+    return distanceDegrees > OVERLAP_DISTANCE_POINTS * degreesPerPoint;
+  });
 }
 
 /** Returns a region closer than `zoom` that spreads `pins` out, or null if they share one spot. */

@@ -9,7 +9,7 @@ export const MAX_ZOOM = 18;
 // Overlays extend past the reported region, so that a short pan reveals no gap. The vertical factor
 // is larger because Google's region excludes the strips that `mapPadding` reserves.
 const OVERSCAN = { horizontal: 1.5, vertical: 2.5 };
-const LAYER_MARGIN_SCALE = 1.04;
+const LAYER_MARGIN_SCALE = 1.01;
 // The height of a pin's card, with room for the pin above it.
 const CARD_CLEARANCE_POINTS = 250;
 
@@ -18,10 +18,15 @@ export function getTileSpanDegrees(zoom) {
   return 360 / 2 ** zoom;
 }
 
-/** Returns the `bounds` to draw overlays in and the integer `zoom` of a map `width` points wide. */
+/**
+ * Returns the integer `zoom`, the `degreesPerPoint` of longitude and the `bounds` to draw overlays
+ * in, for a map `width` points wide.
+ */
 export function computeViewport(region, width) {
-  const tileSpanDegrees = (Math.abs(region.longitudeDelta) * TILE_SIZE) / width;
+  const degreesPerPoint = Math.abs(region.longitudeDelta) / width;
+  const tileSpanDegrees = degreesPerPoint * TILE_SIZE;
   return {
+    degreesPerPoint,
     zoom: clamp(Math.floor(Math.log2(360 / tileSpanDegrees)), 0, MAX_ZOOM),
     bounds: convertRegionToBounds({
       ...region,

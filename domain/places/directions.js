@@ -1,4 +1,5 @@
 import { APPLICATION_ID } from '../../constants/application.js';
+import { findMichelinEntry } from '../michelin/michelinEntries.js';
 
 const URL_BUILDERS = {
   naver: ({ encodedName, lat, lng }) => ({
@@ -14,8 +15,10 @@ const URL_BUILDERS = {
 export const MAP_PROVIDERS = Object.keys(URL_BUILDERS);
 
 /** Returns `{ appUrl, webUrl }` for one of MAP_PROVIDERS. `appUrl` needs the provider's app. */
-export function buildDirectionsUrls(provider, { name, lat, lng }) {
+export function buildDirectionsUrls(provider, { name, lat, lng, michelinId }) {
+  // Both providers list the guide's restaurants under their Korean names.
+  const listedName = findMichelinEntry(michelinId)?.nameKo ?? name;
   // Commas separate the fields of a Kakao link.
-  const encodedName = encodeURIComponent(name.replaceAll(',', ''));
+  const encodedName = encodeURIComponent(listedName.replaceAll(',', ''));
   return URL_BUILDERS[provider]({ encodedName, lat, lng });
 }

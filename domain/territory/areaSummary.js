@@ -1,5 +1,6 @@
-import { partition } from 'es-toolkit/array';
+import { partition, sortBy } from 'es-toolkit/array';
 import { getAreaLevel, listDistrictCodes, listDongCodes } from '../areas/areaCatalog.js';
+import { formatAreaName } from '../areas/areaLabels.js';
 import { sortByProgress } from '../claims.js';
 import { compareVisits, isVisit } from '../visits.js';
 
@@ -40,10 +41,12 @@ export function listAreaPlaces(venues, areaCode) {
 
 /**
  * Returns the `{ districtCodes, unclaimedDongCodes, claimedDongCodes }` of a region or district. A
- * region has hundreds of unclaimed dongs, so it lists its districts instead.
+ * region has hundreds of unclaimed dongs, so it lists its districts instead. Dongs are ordered by
+ * their name in `language`.
  */
-export function listAreaParts(claims, areaCode) {
-  const [claimedDongCodes, unclaimedDongCodes] = partition(listDongCodes(areaCode), (dongCode) =>
+export function listAreaParts(claims, areaCode, language) {
+  const dongCodes = sortBy(listDongCodes(areaCode), [(code) => formatAreaName(code, language)]);
+  const [claimedDongCodes, unclaimedDongCodes] = partition(dongCodes, (dongCode) =>
     claims.has(dongCode),
   );
   if (getAreaLevel(areaCode) === 'district') {

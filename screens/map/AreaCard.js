@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { AreaTile } from '../../components/areas/AreaOutline.js';
-import { AreaStatusBadge, useAreaVisits } from '../../components/areas/AreaSummary.js';
+import { AreaStatusBadge } from '../../components/areas/AreaStatusBadge.js';
 import { ListRow } from '../../components/layout/ListRow.js';
 import { SPACING } from '../../constants/theme.js';
 import { useLanguage } from '../../contexts/LanguageContext.js';
@@ -9,6 +9,7 @@ import {
   formatAreaName,
   formatAreaParents,
 } from '../../domain/areas/areaLabels.js';
+import { useAreaVisits } from '../../hooks/useAreaVisits.js';
 import { FloatingCard } from './FloatingCard.js';
 
 /** The card of a selected area, or of a `landmark` inside it. */

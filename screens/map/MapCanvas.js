@@ -33,7 +33,7 @@ export function MapCanvas({
   const navigation = useNavigation();
   const { playSelection } = useHaptics();
   const mapPadding = useMapPadding();
-  const markers = useMarkers(viewport, selection?.pin?.id);
+  const markers = useMarkers(viewport, selection?.pin);
 
   function handleMarkerPress({ nativeEvent }) {
     const marker = markers.find(({ id }) => id === nativeEvent.id);

@@ -6,6 +6,7 @@ import { IconButton } from '../../components/base/IconButton.js';
 import { Text } from '../../components/base/Text.js';
 import { LIGHT_THEME, SPACING } from '../../constants/theme.js';
 import { usePreference } from '../../contexts/PreferencesContext.js';
+import { useTheme } from '../../contexts/ThemeContext.js';
 import { FirstPlaceHint } from './FirstPlaceHint.js';
 import { FloatingPill } from './FloatingPill.js';
 
@@ -30,6 +31,7 @@ function MichelinToggle() {
 /** The buttons along the bottom of the map, shown while nothing is selected. */
 export function MapControls({ hasNotice, isLocating, onLocate }) {
   const { t } = useTranslation('map');
+  const { colors } = useTheme();
   const navigation = useNavigation();
 
   return (
@@ -45,7 +47,7 @@ export function MapControls({ hasNotice, isLocating, onLocate }) {
         <MichelinToggle />
         <FloatingPill aria-label={t('myLocation')} aria-busy={isLocating} onPress={onLocate}>
           {isLocating ? (
-            <ActivityIndicator aria-hidden color={LIGHT_THEME.colors.primary} />
+            <ActivityIndicator aria-hidden color={colors.link} />
           ) : (
             <Icon name="locate" />
           )}

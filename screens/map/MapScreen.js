@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AreaSheet } from '../../components/areas/AreaSheet.js';
 import { LocationProblemNotice } from '../../components/places/LocationProblemNotice.js';
-import { SPACING } from '../../constants/theme.js';
+import { RADII, SPACING } from '../../constants/theme.js';
 import { usePreference } from '../../contexts/PreferencesContext.js';
+import { createThemedStyles } from '../../contexts/ThemeContext.js';
 import { getArea } from '../../domain/areas/areaCatalog.js';
 import { findPressedAreaCode } from '../../domain/map/areaOverlays.js';
 import { findExpansionRegion } from '../../domain/map/pinClusters.js';
@@ -21,6 +22,7 @@ import { useMapSelection } from './useMapSelection.js';
 import { useMyLocation } from './useMyLocation.js';
 
 export function MapScreen() {
+  const styles = useStyles();
   const paddingBottom = useBottomInset() + SPACING.lg;
   const [layer, setLayer] = usePreference('mapLayer');
   const { viewport, moveCamera, revealAboveCard, cameraProps } = useMapCamera(layer);
@@ -81,7 +83,7 @@ export function MapScreen() {
       />
       <MapHeader layer={layer} onLayerChange={changeLayer} />
       <View style={[styles.footer, { paddingBottom }]}>
-        <LocationProblemNotice problem={problem} onRetry={showMyLocation} />
+        <LocationProblemNotice problem={problem} onRetry={showMyLocation} style={styles.notice} />
         {!selection && (
           <MapControls
             hasNotice={problem !== null}
@@ -100,7 +102,7 @@ export function MapScreen() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ shadows }) => ({
   screen: { flex: 1 },
   footer: {
     position: 'absolute',
@@ -110,4 +112,5 @@ const styles = StyleSheet.create({
     gap: 10,
     pointerEvents: 'box-none',
   },
-});
+  notice: { borderRadius: RADII.field, boxShadow: shadows.floating },
+}));

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { Button } from '../../components/base/Button.js';
-import { DirectionsSheet } from '../../components/places/DirectionsSheet.js';
+import { DirectionsButton } from '../../components/places/DirectionsButton.js';
 import { MichelinListRow } from '../../components/places/MichelinListRow.js';
 import { SPACING } from '../../constants/theme.js';
 import { useLanguage } from '../../contexts/LanguageContext.js';
@@ -34,7 +33,7 @@ function LogVisitButton({ place }) {
   const { t } = useTranslation('places');
   const navigation = useNavigation();
   const [mode, icon] =
-    place.status === 'wish' ? ['markVisited', 'checkmark'] : ['visitAgain', 'repeat'];
+    place.status === 'wish' ? ['markVisited', 'checkmark-circle'] : ['visitAgain', 'repeat'];
   return (
     <CardButton
       icon={icon}
@@ -54,8 +53,6 @@ function AddWishButton({ entry }) {
 
 /** The card of a selected pin: a venue, a Michelin entry, or a venue with both verdicts. */
 export function PinCard({ pin }) {
-  const { t } = useTranslation();
-  const [showsDirections, setShowsDirections] = useState(false);
   const { venue, entry, lat, lng } = pin;
   const name = getPinName(pin, useLanguage());
 
@@ -65,20 +62,12 @@ export function PinCard({ pin }) {
         {venue ? <VenueSummary venue={venue} entry={entry} /> : <EntrySummary entry={entry} />}
         <View style={styles.buttons}>
           {venue ? <LogVisitButton place={venue.place} /> : <AddWishButton entry={entry} />}
-          <CardButton
-            variant="secondary"
-            icon="navigate"
-            label={t('directions.title')}
-            onPress={() => setShowsDirections(true)}
+          <DirectionsButton
+            destination={{ name, lat, lng, michelinId: entry?.id }}
+            style={styles.button}
           />
         </View>
       </FloatingCard>
-      {showsDirections && (
-        <DirectionsSheet
-          destination={{ name, lat, lng }}
-          onClose={() => setShowsDirections(false)}
-        />
-      )}
     </Animated.View>
   );
 }

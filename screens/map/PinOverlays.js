@@ -52,7 +52,7 @@ function getPinProps({ id, lat, lng, venue, entry }, language) {
   };
 }
 
-/** Draws the selected pin above `markers`, which are deferred and so may still include it. */
+/** Draws `markers`, and above them the pin or landmark of `selection`. */
 export const PinOverlays = memo(function PinOverlays({ markers, selection }) {
   const language = useLanguage();
   const { pin: selectedPin, landmark } = selection ?? {};
@@ -68,7 +68,7 @@ export const PinOverlays = memo(function PinOverlays({ markers, selection }) {
 
   return (
     <>
-      {markers.filter(({ id }) => id !== selectedPin?.id).map(renderMarker)}
+      {markers.map(renderMarker)}
       {selectedPin && (
         <PinMarker key={selectedPin.id} isSelected {...getPinProps(selectedPin, language)} />
       )}

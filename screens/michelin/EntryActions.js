@@ -1,48 +1,40 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/base/Button.js';
-import { DirectionsSheet } from '../../components/places/DirectionsSheet.js';
+import { DirectionsButton } from '../../components/places/DirectionsButton.js';
 import { SPACING } from '../../constants/theme.js';
+import { useLanguage } from '../../contexts/LanguageContext.js';
 import { isEntryVisited } from '../../domain/michelin/entryVenues.js';
+import { copyEntryFields } from '../../domain/michelin/entryWishes.js';
 import { useAddEntryWish } from '../../hooks/useMichelin.js';
 
 /** `venue` is the couple's venue for `entry`, if any. */
 export function EntryActions({ entry, venue }) {
   const { t } = useTranslation('michelin');
-  const [isDirectionsOpen, setIsDirectionsOpen] = useState(false);
+  const language = useLanguage();
+  const navigation = useNavigation();
   const addEntryWish = useAddEntryWish();
-  const buttonProps = { variant: 'secondary', isCompact: true, style: styles.button };
+  const openWish = () => navigation.navigate('PlaceDetail', { placeId: venue.wish.id });
 
   return (
     <View style={styles.row}>
       {!isEntryVisited(venue) && (
         <Button
-          {...buttonProps}
+          variant="secondary"
+          isCompact
           icon={venue ? 'bookmark' : 'bookmark-outline'}
           label={t(venue ? 'wish.listed' : 'wish.add')}
-          disabled={Boolean(venue)}
-          onPress={() => addEntryWish(entry)}
+          onPress={venue ? openWish : () => addEntryWish(entry)}
+          style={styles.button}
         />
       )}
-      <Button
-        {...buttonProps}
-        icon="navigate-outline"
-        label={t('common:directions.title')}
-        onPress={() => setIsDirectionsOpen(true)}
-      />
-      {isDirectionsOpen && (
-        <DirectionsSheet
-          // Naver Map and Kakao Map list restaurants under their Korean names.
-          destination={{ name: entry.nameKo, lat: entry.lat, lng: entry.lng }}
-          onClose={() => setIsDirectionsOpen(false)}
-        />
-      )}
+      <DirectionsButton destination={copyEntryFields(entry, language)} style={styles.button} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, paddingHorizontal: SPACING.sm },
 });

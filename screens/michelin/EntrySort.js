@@ -1,36 +1,11 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../components/base/Notice.js';
 import { OptionSheet } from '../../components/overlays/OptionSheet.js';
 import { LocationProblemNotice } from '../../components/places/LocationProblemNotice.js';
-import { useCurrentLocation } from '../../hooks/useCurrentLocation.js';
+import { SPACING } from '../../constants/theme.js';
 
 const ICONS_BY_ORDER = { distinction: 'flower', distance: 'navigate' };
-
-/**
- * Returns `{ order, origin, isLocating, problem, selectOrder }`. `origin` is the position to sort
- * from: it is null unless `order` is `distance` and the phone has been located.
- */
-export function useEntrySort() {
-  const { requestLocation, isLocating, problem } = useCurrentLocation();
-  const [order, setOrder] = useState('distinction');
-  const [location, setLocation] = useState(null);
-
-  async function selectOrder(nextOrder) {
-    setOrder(nextOrder);
-    if (nextOrder === 'distance') {
-      setLocation(await requestLocation());
-    }
-  }
-
-  return {
-    order,
-    origin: order === 'distance' ? location : null,
-    isLocating,
-    problem,
-    selectOrder,
-  };
-}
 
 export function EntrySortSheet({ sort, onClose }) {
   const { t } = useTranslation('michelin');
@@ -58,11 +33,23 @@ export function EntrySortNotice({ sort: { order, origin, isLocating, problem, se
   }
   if (isLocating || origin?.isApproximate) {
     return (
-      <Notice
-        icon="navigate-circle"
-        message={t(isLocating ? 'sort.locating' : 'sort.approximate')}
-      />
+      <View style={styles.notice}>
+        <Notice
+          icon="navigate-circle"
+          message={t(isLocating ? 'sort.locating' : 'sort.approximate')}
+        />
+      </View>
     );
   }
-  return <LocationProblemNotice problem={problem} onRetry={() => selectOrder('distance')} />;
+  return (
+    <LocationProblemNotice
+      problem={problem}
+      onRetry={() => selectOrder('distance')}
+      style={styles.notice}
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  notice: { marginTop: SPACING.sm },
+});

@@ -1,24 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/base/Button.js';
-import { Card } from '../../components/base/Card.js';
 import { Text } from '../../components/base/Text.js';
 import { Header } from '../../components/layout/Header.js';
 import { Screen } from '../../components/layout/Screen.js';
 import { ScrollContent } from '../../components/layout/ScrollContent.js';
 import { SectionHeader } from '../../components/layout/SectionHeader.js';
-import { Verdicts } from '../../components/places/Verdicts.js';
-import { SPACING } from '../../constants/theme.js';
 import { useLanguage } from '../../contexts/LanguageContext.js';
 import { getLocalizedName } from '../../domain/areas/areaLabels.js';
-import { getLocalizedCuisine, getSecondaryName } from '../../domain/michelin/entryLabels.js';
+import { getSecondaryName } from '../../domain/michelin/entryLabels.js';
 import { isEntryVisited } from '../../domain/michelin/entryVenues.js';
 import { copyEntryFields } from '../../domain/michelin/entryWishes.js';
 import { findMichelinEntry } from '../../domain/michelin/michelinEntries.js';
 import { listVenueRecords } from '../../domain/places/placeList.js';
 import { useEntryVenues } from '../../hooks/useMichelin.js';
-import { EntryActions } from './EntryActions.js';
-import { EntryMapCard } from './EntryMapCard.js';
+import { EntrySummaryCard } from './EntrySummaryCard.js';
 import { PlaceListCard } from './PlaceListCard.js';
 
 /** A visit completes the couple's wish or joins their venue, so that the entry keeps one venue. */
@@ -29,25 +24,6 @@ function buildVisitFormParams(entry, venue, language) {
   return venue.wish
     ? { placeId: venue.wish.id, mode: 'markVisited' }
     : { placeId: venue.place.id, mode: 'visitAgain' };
-}
-
-function VerdictCard({ entry, venue }) {
-  const { t } = useTranslation('michelin');
-  const language = useLanguage();
-
-  return (
-    <Card style={styles.verdictCard}>
-      <View>
-        <Text variant="section">
-          {t(`common:distinctions.${entry.distinction}`)} · {getLocalizedCuisine(entry, language)}
-        </Text>
-        <Text variant="caption" color="muted">
-          {t('guide.edition', { year: entry.guideYear })}
-        </Text>
-      </View>
-      <Verdicts stars={venue?.stars ?? null} michelinId={entry.id} />
-    </Card>
-  );
 }
 
 export function MichelinEntryScreen({ navigation, route }) {
@@ -77,20 +53,17 @@ export function MichelinEntryScreen({ navigation, route }) {
       }
     >
       <ScrollContent>
-        <VerdictCard entry={entry} venue={venue} />
-        <EntryActions entry={entry} venue={venue} />
-        <EntryMapCard entry={entry} />
+        <EntrySummaryCard entry={entry} venue={venue} />
         {venue && (
           <>
             <SectionHeader title={t(isVisited ? 'entry.visits' : 'entry.plan')} />
             <PlaceListCard places={listVenueRecords(venue)} />
           </>
         )}
+        <Text variant="caption" color="muted" isCentered>
+          {t('guide.edition', { year: entry.guideYear })}
+        </Text>
       </ScrollContent>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  verdictCard: { gap: SPACING.md },
-});

@@ -25,7 +25,7 @@ function UnratedVisitRow({ place }) {
 
   return (
     <ListRow
-      leading={<CategoryTile category={place.category} size={40} />}
+      leading={<CategoryTile category={place.category} />}
       title={place.name}
       subtitle={formatPlaceSummary(place)}
       trailing={<Badge icon="star" label={t('ours.empty.rate')} style={styles.badge} />}

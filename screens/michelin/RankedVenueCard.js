@@ -22,7 +22,7 @@ export const RankedVenueCard = memo(function RankedVenueCard({ venue, rank }) {
   const { place, visits, stars, grade, michelinId } = venue;
   const { t } = useTranslation('michelin');
   const navigation = useNavigation();
-  const { formatPlaceSummary } = useFormatPlace();
+  const { formatShortPlaceArea } = useFormatPlace();
   const formatDate = useFormatDate();
   const { width, fontScale } = useWindowDimensions();
   const hasInlineStars = width / fontScale >= MIN_INLINE_STARS_WIDTH;
@@ -31,7 +31,7 @@ export const RankedVenueCard = memo(function RankedVenueCard({ venue, rank }) {
     visits.length > 1
       ? t('ours.visitCount', { count: visits.length })
       : formatDate(place.visitedAt);
-  const areaLabel = formatPlaceSummary({ dongCode: place.dongCode });
+  const areaLabel = formatShortPlaceArea(place);
 
   return (
     <Card style={styles.card}>
@@ -50,13 +50,17 @@ export const RankedVenueCard = memo(function RankedVenueCard({ venue, rank }) {
             {entry && (
               <DistinctionBadge distinction={entry.distinction} size={14} showsLabel={false} />
             )}
+            {hasInlineStars && (
+              <View style={styles.inlineStars}>
+                <StarRating stars={stars} size={13} />
+              </View>
+            )}
           </View>
           <Text variant="caption" color="muted" numberOfLines={2}>
             {areaLabel} · {visitLabel.replaceAll(' ', NO_BREAK_SPACE)}
           </Text>
           {!hasInlineStars && <StarRating stars={stars} size={13} />}
         </View>
-        {hasInlineStars && <StarRating stars={stars} size={13} />}
         <GradeBadge grade={grade} />
       </Touchable>
       <RecordSyncStatus collection="places" id={place.id} style={styles.syncStatus} />
@@ -71,5 +75,6 @@ const styles = StyleSheet.create({
   body: { flex: 1, gap: 1 },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   name: { flexShrink: 1 },
+  inlineStars: { marginLeft: 'auto' },
   syncStatus: { marginHorizontal: SPACING.md, marginBottom: SPACING.md },
 });

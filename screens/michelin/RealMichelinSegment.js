@@ -16,8 +16,9 @@ import { NoMatches } from '../places/NoMatches.js';
 import { PlacesHeader } from '../places/PlacesHeader.js';
 import { EntryCard } from './EntryCard.js';
 import { EntryFilterChips } from './EntryFilterChips.js';
-import { EntrySortNotice, EntrySortSheet, useEntrySort } from './EntrySort.js';
+import { EntrySortNotice, EntrySortSheet } from './EntrySort.js';
 import { GuideProgress } from './GuideProgress.js';
+import { useEntrySort } from './useEntrySort.js';
 
 export function RealMichelinSegment({ segment, onSegmentChange }) {
   const { t } = useTranslation('michelin');

@@ -14,7 +14,7 @@ import { useFormatPlace } from '../../hooks/useFormatPlace.js';
 const MAX_ROW_COUNT = 10;
 
 function PosterRow({ venue: { place, stars, michelinId }, rank }) {
-  const { formatPlaceSummary } = useFormatPlace();
+  const { formatShortPlaceArea } = useFormatPlace();
   const entry = findMichelinEntry(michelinId);
 
   return (
@@ -27,7 +27,7 @@ function PosterRow({ venue: { place, stars, michelinId }, rank }) {
           {place.name}
         </Text>
         <Text variant="small" color="muted">
-          {formatPlaceSummary({ dongCode: place.dongCode })}
+          {formatShortPlaceArea(place)}
         </Text>
       </View>
       <View style={styles.verdicts}>

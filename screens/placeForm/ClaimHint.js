@@ -18,7 +18,7 @@ export function ClaimHint({ area, status }) {
   }
   return (
     <Text variant="caption" color="muted">
-      {t(`claim.${effect}`, { count: claims.get(area.dongCode)?.visitCount })}
+      {t(`claim.${effect}`)}
     </Text>
   );
 }

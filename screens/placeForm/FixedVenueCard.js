@@ -1,7 +1,7 @@
 import { ListRow } from '../../components/layout/ListRow.js';
 import { CategoryTile } from '../../components/places/CategoryTile.js';
+import { PlaceMapCard } from '../../components/places/PlaceMapCard.js';
 import { useFormatPlace } from '../../hooks/useFormatPlace.js';
-import { PlaceMapCard } from '../places/PlaceMapCard.js';
 import { ClaimHint } from './ClaimHint.js';
 
 const MAP_HEIGHT = 132;

@@ -4,10 +4,10 @@ import { Chip } from '../../components/base/Chip.js';
 import { FieldError } from '../../components/forms/FieldError.js';
 import { ListRow } from '../../components/layout/ListRow.js';
 import { LocationProblemNotice } from '../../components/places/LocationProblemNotice.js';
+import { PlaceMapCard } from '../../components/places/PlaceMapCard.js';
 import { resolveArea } from '../../domain/areas/resolveArea.js';
 import { needsRealLocation } from '../../domain/places/placeForm.js';
 import { useFormatPlace } from '../../hooks/useFormatPlace.js';
-import { PlaceMapCard } from '../places/PlaceMapCard.js';
 import { ClaimHint } from './ClaimHint.js';
 import { LocationPrompt } from './LocationPrompt.js';
 

@@ -1,18 +1,17 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/base/Badge.js';
 import { Button } from '../../components/base/Button.js';
 import { Text } from '../../components/base/Text.js';
 import { CategoryTile } from '../../components/places/CategoryTile.js';
-import { DirectionsSheet } from '../../components/places/DirectionsSheet.js';
+import { DirectionsButton } from '../../components/places/DirectionsButton.js';
 import { GradeBadge } from '../../components/places/GradeBadge.js';
+import { PlaceMapCard } from '../../components/places/PlaceMapCard.js';
 import { Verdicts } from '../../components/places/Verdicts.js';
 import { RecordSyncStatus } from '../../components/sync/RecordSyncStatus.js';
 import { SPACING } from '../../constants/theme.js';
 import { useFormatPlace } from '../../hooks/useFormatPlace.js';
 import { useShowOnMap } from '../../hooks/useShowOnMap.js';
-import { PlaceMapCard } from './PlaceMapCard.js';
 import { usePlaceHighlights } from './usePlaceHighlights.js';
 
 const MAP_HEIGHT = 150;
@@ -36,7 +35,6 @@ export function PlaceSummaryCard({ place, venue }) {
   const { t } = useTranslation('places');
   const { formatPlaceArea } = useFormatPlace();
   const showOnMap = useShowOnMap();
-  const [isDirectionsOpen, setIsDirectionsOpen] = useState(false);
   const isVisit = place.status === 'visited';
 
   return (
@@ -56,17 +54,10 @@ export function PlaceSummaryCard({ place, venue }) {
       </View>
       <RecordSyncStatus collection="places" id={place.id} />
       {(isVisit || venue.michelinId !== null) && (
-        <Verdicts stars={isVisit ? place.stars : null} michelinId={venue.michelinId} />
+        <Verdicts stars={isVisit ? place.stars : venue.stars} michelinId={venue.michelinId} />
       )}
       <View style={styles.actions}>
-        <Button
-          variant="secondary"
-          isCompact
-          icon="navigate-outline"
-          label={t('common:directions.title')}
-          onPress={() => setIsDirectionsOpen(true)}
-          style={styles.action}
-        />
+        <DirectionsButton destination={place} style={styles.action} />
         <Button
           variant="secondary"
           isCompact
@@ -76,9 +67,6 @@ export function PlaceSummaryCard({ place, venue }) {
           style={styles.action}
         />
       </View>
-      {isDirectionsOpen && (
-        <DirectionsSheet destination={place} onClose={() => setIsDirectionsOpen(false)} />
-      )}
     </PlaceMapCard>
   );
 }

@@ -12,6 +12,8 @@ import { listRegionCodes } from '../../domain/areas/areaCatalog.js';
 import { formatAreaName } from '../../domain/areas/areaLabels.js';
 
 const OUTLINE_SIZE = 32;
+// With its suffix, "Chungcheongbuk-do" is wider than a tile.
+const PROVINCE_SUFFIX_PATTERN = /-do$/;
 
 function RegionOption({ regionCode, isSelected, onPress }) {
   const { t } = useTranslation('roulette');
@@ -29,10 +31,12 @@ function RegionOption({ regionCode, isSelected, onPress }) {
       {regionCode ? (
         <AreaOutline areaCode={regionCode} size={OUTLINE_SIZE} color={outlineColor} />
       ) : (
-        <Icon name="map" size={OUTLINE_SIZE} color={outlineColor} />
+        <Icon name="map" size={OUTLINE_SIZE} color={outlineColor} style={styles.icon} />
       )}
       <Text variant="small" color={isSelected ? 'onPrimary' : 'text'} isCentered>
-        {regionCode ? formatAreaName(regionCode, language) : t('region.all')}
+        {regionCode
+          ? formatAreaName(regionCode, language).replace(PROVINCE_SUFFIX_PATTERN, '')
+          : t('region.all')}
       </Text>
     </Touchable>
   );
@@ -76,5 +80,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.field,
     backgroundColor: colors.background,
   },
+  icon: { lineHeight: OUTLINE_SIZE },
   selectedOption: { backgroundColor: colors.primary },
 }));

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AreaTile } from '../../components/areas/AreaOutline.js';
-import { AreaStatusBadge } from '../../components/areas/AreaSummary.js';
+import { AreaStatusBadge } from '../../components/areas/AreaStatusBadge.js';
 import { Card } from '../../components/base/Card.js';
 import { Text } from '../../components/base/Text.js';
 import { ListRow } from '../../components/layout/ListRow.js';

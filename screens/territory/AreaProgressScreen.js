@@ -43,7 +43,10 @@ export function AreaProgressScreen({ route }) {
   const showOnMap = useShowOnMap();
   const claims = useClaims();
   const [openAreaCode, setOpenAreaCode] = useState(null);
-  const parts = useMemo(() => listAreaParts(claims, areaCode), [claims, areaCode]);
+  const parts = useMemo(
+    () => listAreaParts(claims, areaCode, language),
+    [claims, areaCode, language],
+  );
   const sections = useMemo(
     () => [
       { title: t('progress.districts'), rowType: 'progress', areaCodes: parts.districtCodes },

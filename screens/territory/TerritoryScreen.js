@@ -110,7 +110,11 @@ export function TerritoryScreen({ navigation }) {
   };
 
   return (
-    <Screen header={<Header exit="back" title={t('title')} actions={[shareAction]} />}>
+    <Screen
+      header={
+        <Header exit="back" title={t('title')} actions={claims.size > 0 ? [shareAction] : []} />
+      }
+    >
       <AreaList
         sections={sections}
         onSelectArea={setOpenAreaCode}

@@ -4,7 +4,7 @@ import { createRandom } from '../../../benchmarks/support/random.js';
 import { listDongCodes, listRegionCodes } from '../../../domain/areas/areaCatalog.js';
 import { buildSpinFields, drawDongCode, listSpinHistory } from '../../../domain/roulette.js';
 import { planWheelStop, SEGMENT_COUNT, SEGMENT_DEGREES } from '../../../domain/rouletteWheel.js';
-import { buildWishAreaFields, findWishArea } from '../../../domain/wishArea.js';
+import { buildWishAreaFields, findSpinWish, findWishArea } from '../../../domain/wishArea.js';
 import { createSpin, createWish, LOCATIONS, USER_ID } from '../../support/recordFactories.js';
 
 const DONG_CODES = listDongCodes();
@@ -159,6 +159,12 @@ describe('wish areas', () => {
     const buildWish = (dongCode) => buildWishAreaFields({ dongCode, language: 'en' });
 
     expect(DONG_CODES.map((dongCode) => buildWish(dongCode).dongCode)).toEqual(DONG_CODES);
+  });
+
+  test('a saved spin has no wish once that is deleted', () => {
+    const places = [createWish({ isWishArea: true, deleted: true })];
+
+    expect(findSpinWish(createSpin({ saved: true }), places)).toBeUndefined();
   });
 
   test('findWishArea ignores a wish for a venue and a deleted wish area', () => {

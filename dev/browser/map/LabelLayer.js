@@ -12,11 +12,11 @@ import { formatAreaName } from '../../../domain/areas/areaLabels.js';
 import { getPixelOf, getVisibleBounds, MIN_SCALES } from './camera.js';
 
 const CHARACTER_WIDTHS = { en: 5.4, ko: 9 };
-const LABEL_GAP = { x: 8, y: 22 };
-const MARKER_WIDTH = 26;
+const LABEL_GAP = { x: 12, y: 30 };
+const MARKER_WIDTH = 32;
 const LABEL_SHIFT = 40;
 // A label may overhang its area, up to this multiple of the area's width.
-const MAX_OVERHANG_RATIOS = { region: 2.5, district: 1.2, dong: 1 };
+const MAX_OVERHANG_RATIOS = { region: 2.5, district: 0.95, dong: 1 };
 
 function listLabelledAreaCodes(view) {
   const bounds = getVisibleBounds(view);

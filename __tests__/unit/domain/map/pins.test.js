@@ -1,5 +1,9 @@
 import { sumBy } from 'es-toolkit/math';
-import { createPinClusterer, findExpansionRegion } from '../../../../domain/map/pinClusters.js';
+import {
+  createPinClusterer,
+  findExpansionRegion,
+  omitOverlappedMarkers,
+} from '../../../../domain/map/pinClusters.js';
 import { listPins } from '../../../../domain/map/pins.js';
 import { getSelectionRegion, resolveSelection } from '../../../../domain/map/selection.js';
 import { computeViewport, getLayerRegion, MAX_ZOOM } from '../../../../domain/map/viewport.js';
@@ -75,6 +79,12 @@ describe('createPinClusterer', () => {
 
     expect(cluster.listPins()).toHaveLength(30);
   });
+});
+
+test('omitOverlappedMarkers keeps only the markers that are clear of the selected pin', () => {
+  const { yeonnam, mangwon, cheongdam } = LOCATIONS;
+
+  expect(omitOverlappedMarkers([mangwon, cheongdam], yeonnam, SEOUL_VIEWPORT)).toEqual([cheongdam]);
 });
 
 describe('findExpansionRegion', () => {

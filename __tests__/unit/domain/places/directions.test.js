@@ -16,3 +16,9 @@ test('the Kakao URLs have commas only between their fields', () => {
     webUrl: `https://map.kakao.com/link/map/${ENCODED_NAME},37.5635,126.9225`,
   });
 });
+
+test('a place in the guide is searched for by its Korean name', () => {
+  const { webUrl } = buildDirectionsUrls('naver', { ...DESTINATION, michelinId: 'm001' });
+
+  expect(decodeURI(webUrl)).toBe('https://map.naver.com/p/search/밍글스');
+});

@@ -1,3 +1,4 @@
+import { getArea } from '../../../../domain/areas/areaCatalog.js';
 import { computeClaims } from '../../../../domain/claims.js';
 import {
   listAreaParts,
@@ -35,14 +36,20 @@ test('an area lists the newest visit of each venue apart from its wishes', () =>
 });
 
 test('a district separates its claimed dongs from the others', () => {
-  const parts = listAreaParts(computeClaims([createPlace()]), MAPO_CODE);
+  const parts = listAreaParts(computeClaims([createPlace()]), MAPO_CODE, 'en');
 
   expect(parts.claimedDongCodes).toEqual([yeonnam.dongCode]);
   expect(parts.unclaimedDongCodes).toHaveLength(25);
 });
 
 test('a region lists its most complete district first', () => {
-  const parts = listAreaParts(computeClaims([createPlace()]), yeonnam.regionCode);
+  const parts = listAreaParts(computeClaims([createPlace()]), yeonnam.regionCode, 'en');
 
   expect(parts.districtCodes[0]).toBe(MAPO_CODE);
+});
+
+test("a district's dongs are ordered by name", () => {
+  const { unclaimedDongCodes } = listAreaParts(computeClaims([]), MAPO_CODE, 'ko');
+
+  expect(getArea(unclaimedDongCodes[0]).nameKo).toBe('공덕동');
 });

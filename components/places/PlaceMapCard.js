@@ -1,15 +1,21 @@
 import { View } from 'react-native';
-import { DongPreview } from '../../components/areas/DongPreview.js';
-import { Card } from '../../components/base/Card.js';
-import { Icon } from '../../components/base/Icon.js';
-import { PlacePin } from '../../components/places/PlacePin.js';
 import { RADII, SPACING } from '../../constants/theme.js';
 import { createThemedStyles } from '../../contexts/ThemeContext.js';
+import { DongPreview } from '../areas/DongPreview.js';
+import { Card } from '../base/Card.js';
+import { Icon } from '../base/Icon.js';
+import { PlacePin } from './PlacePin.js';
 
 /** A card with a map of the place's dong, or a globe for a place abroad, above its `children`. */
-export function PlaceMapCard({ place, mapHeight, mapAction, contentStyle, children }) {
+export function PlaceMapCard({
+  place,
+  pin = <PlacePin category={place.category} isWish={place.status === 'wish'} size={34} />,
+  mapHeight,
+  mapAction,
+  contentStyle,
+  children,
+}) {
   const styles = useStyles();
-  const pin = <PlacePin category={place.category} isWish={place.status === 'wish'} size={34} />;
 
   return (
     <Card style={styles.card}>
