@@ -108,12 +108,12 @@ export const TYPOGRAPHY = {
 export const MAX_FONT_SCALE = 1.5;
 
 export const CATEGORY_STYLES = {
-  restaurant: { icon: 'restaurant', color: '#E2562B' },
-  cafe: { icon: 'cafe', color: '#A5672F' },
-  bar: { icon: 'wine', color: '#B23A9E' },
-  activity: { icon: 'bicycle', color: '#12907A' },
-  travel: { icon: 'airplane', color: '#2677DD' },
-  other: { icon: 'sparkles', color: '#6B7190' },
+  restaurant: { icon: 'restaurant', color: '#E2562B', colorOnDark: '#FF8A63' },
+  cafe: { icon: 'cafe', color: '#A5672F', colorOnDark: '#E0A76F' },
+  bar: { icon: 'wine', color: '#B23A9E', colorOnDark: '#EB84D9' },
+  activity: { icon: 'bicycle', color: '#12907A', colorOnDark: '#4FD1B8' },
+  travel: { icon: 'airplane', color: '#2677DD', colorOnDark: '#74B0FF' },
+  other: { icon: 'sparkles', color: '#6B7190', colorOnDark: '#AEB4D4' },
 };
 
 export const GRADE_COLORS = {
