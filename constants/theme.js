@@ -106,6 +106,8 @@ export const TYPOGRAPHY = {
 };
 
 export const MAX_FONT_SCALE = 1.5;
+/** Display figures are already large; a greater scale would push the longest out of their line. */
+export const MAX_DISPLAY_FONT_SCALE = 1.1;
 
 export const CATEGORY_STYLES = {
   restaurant: { icon: 'restaurant', color: '#E2562B', colorOnDark: '#FF8A63' },

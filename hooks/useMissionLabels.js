@@ -3,6 +3,7 @@ import { useToday } from '../contexts/TodayContext.js';
 import { findPeriodUnit, getSeason, isInPeriod } from '../domain/missions/periods.js';
 import { findMissionTemplate } from '../domain/missions/templates.js';
 import { countDaysBetween, parseCalendarDate, toCalendarDate } from '../utils/calendarDate.js';
+import { preventLineBreaks } from '../utils/text.js';
 import { useFormatDate } from './useFormatDate.js';
 
 /** Returns the functions that describe an evaluated mission in the user's language. */
@@ -35,7 +36,9 @@ export function useMissionLabels() {
   }
 
   function formatPeriod({ periodStart, periodEnd }) {
-    const [start, end] = [periodStart, periodEnd].map((date) => formatDate(date, 'full'));
+    const [start, end] = [periodStart, periodEnd].map((date) =>
+      preventLineBreaks(formatDate(date, 'full')),
+    );
     return t('period', { start, end });
   }
 

@@ -11,12 +11,20 @@ export function useMissionInputs() {
   return useMemo(() => ({ places, claims, today }), [places, claims, today]);
 }
 
-/** Returns the couple's missions with their current `progress`, `state` and `completedAt`. */
+/** Returns the couple's missions with their `state`, `completedAt` and `progress` up to `target`. */
 export function useMissions() {
   const missions = useRecords('missions');
   const inputs = useMissionInputs();
   return useMemo(
-    () => missions.map((mission) => ({ ...mission, ...evaluateMission(mission, inputs) })),
+    () =>
+      missions.map((mission) => {
+        const evaluation = evaluateMission(mission, inputs);
+        return {
+          ...mission,
+          ...evaluation,
+          progress: Math.min(evaluation.progress, mission.target),
+        };
+      }),
     [missions, inputs],
   );
 }

@@ -13,7 +13,7 @@ test('adding an anniversary with a reminder schedules it', async ({ openPhone })
   await page.getByRole('button', { name: /^Date:/ }).click();
   await page.locator('input[type=date]').fill(date);
   await page.getByRole('button', { name: 'Done' }).click();
-  await page.getByRole('radio', { name: '1 week' }).click();
+  await page.getByRole('tab', { name: '1 week' }).click();
   await page.getByRole('button', { name: 'Save anniversary' }).click();
 
   await expect(page.getByRole('button', { name: /Concert/ })).toBeVisible();

@@ -1,3 +1,4 @@
+import { seedRecords } from '../../dev/sampleData/seedCouple.js';
 import { createSeededCouple } from '../e2e/support/fixtures.js';
 import { createExpense, createPlace, createSettlement } from '../support/recordFactories.js';
 import { createSampleCouple, test } from './fixtures.js';
@@ -31,6 +32,9 @@ test('ledger of the sample couple', async ({ openPhone, captureScreen, t }) => {
   await getControl('ledger:form.amount', 'textbox').fill('68000');
   await getControl('ledger:form.choosePlace').click();
   await captureScreen(page, 'ledger-place-picker');
+  await page.getByRole('dialog').getByRole('searchbox').fill('zzz');
+  await captureScreen(page, 'ledger-place-picker-no-match');
+  await getControl('actions.clear').click();
   await page.getByRole('dialog').getByText('Charcoal galbi house').click();
   await getControl('ledger:form.splits.custom', 'tab').click();
   await page.getByLabel(t('ledger:form.share', { name: 'Jiwoo' })).fill('40000');
@@ -63,6 +67,8 @@ test('ledger of a solo user', async ({ openPhone, captureScreen, t }) => {
   await captureScreen(page, 'ledger-solo');
 });
 
+const CONCERT = createExpense({ paidBy: 'former', memo: 'Concert' });
+
 function buildEdgeCaseRecords({ today, memberIds: [userId, partnerId] }) {
   const place = createPlace({ name: 'The little restaurant at the very top of the hill in Ihwa' });
   const trip = { date: today, paidBy: userId, counterpartyId: partnerId, amountKrw: 10_000_000 };
@@ -71,7 +77,7 @@ function buildEdgeCaseRecords({ today, memberIds: [userId, partnerId] }) {
     places: [place],
     expenses: [
       createExpense({ ...trip, placeId: place.id, memo: 'Flights, hotel and car. '.repeat(4) }),
-      createExpense({ date: today, paidBy: 'former', counterpartyId: userId, memo: 'Concert' }),
+      { ...CONCERT, date: today, counterpartyId: userId },
     ],
     settlements: [100_000, 50_000].map((amountKrw) => createSettlement({ ...payment, amountKrw })),
   };
@@ -88,9 +94,16 @@ test('ledger with long text and a former partner', async ({ openPhone, captureSc
   await page.getByRole('link').scrollIntoViewIfNeeded();
   await captureScreen(page, 'ledger-duplicate');
 
-  await page.getByText('Concert').click();
+  await page.getByText(CONCERT.memo).click();
   await captureScreen(page, 'ledger-form-former-partner');
-  await getControl('actions.close').click();
+  await getControl('ledger:delete.action').click();
+  await captureScreen(page, 'ledger-delete');
+  await getControl('actions.cancel').click();
+  const deletion = { counterpartyId: couple.logins[0].id, deleted: true, updatedAt: Date.now() };
+  await seedRecords(couple.coupleId, { expenses: [{ ...CONCERT, ...deletion }] });
+  await page.getByText(t('ledger:deletedTitle')).waitFor();
+  await captureScreen(page, 'ledger-deleted-by-partner');
+  await getControl('actions.back').click();
   await getControl('actions.undo').click();
   await captureScreen(page, 'ledger-undo-settlement');
 });

@@ -28,6 +28,10 @@ test('missions of the sample couple', async ({ openPhone, captureScreen, t }) =>
   await pressButton('actions.cancel');
   await pressButton('actions.back');
 
+  await getButton('Watch 5 sunsets').click();
+  await captureScreen(page, 'missions-detail-counter');
+  await pressButton('actions.back');
+
   await getButton(t('missions:goals.newDongs', { count: 20 })).click();
   await captureScreen(page, 'missions-template');
   await pressButton('actions.close');

@@ -59,6 +59,16 @@ test('settings', async ({ openPhone, captureScreen, t }) => {
   await captureOpened('settings:language.title', 'settings-language', 'actions.close');
   await captureOpened('settings:theme.title', 'settings-theme', 'actions.close');
   await captureOpened('settings:signOut.title', 'settings-signOut', 'actions.cancel');
+  await page.evaluate(() =>
+    Object.assign(window.previewNotifications, { permissionStatus: 'denied' }),
+  );
+  // Settings reads the permission when it opens.
+  await pressButton(t('actions.back'));
+  await pressButton(t('settings:title'));
+  const milestoneSwitch = page.getByRole('switch').first();
+  await milestoneSwitch.click();
+  await milestoneSwitch.evaluate((row) => row.scrollIntoView({ block: 'center' }));
+  await captureScreen(page, 'settings-reminders');
   await page.getByRole('button', { name: t('pairing:deleteAccount.row') }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-end');
 

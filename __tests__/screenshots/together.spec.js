@@ -84,7 +84,7 @@ test('together with a due reminder', async ({ openTogether, captureScreen, t }) 
     Object.assign(window.previewNotifications, { permissionStatus: 'denied' }),
   );
   await pressButton(page, LONG_TITLE);
-  await page.getByRole('radio', { name: t('together:reminder.presets.day') }).click();
+  await page.getByRole('tab', { name: t('together:reminder.presets.day') }).click();
   await page.getByRole('button', { name: t('actions.openSettings') }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'together-form-denied');
 

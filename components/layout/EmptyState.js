@@ -23,7 +23,12 @@ export function EmptyState({ illustration, icon, title, message, action }) {
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.xxl },
+  container: {
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.xxl,
+    paddingHorizontal: SPACING.lg,
+  },
   title: { marginTop: SPACING.sm },
   action: { alignSelf: 'stretch', marginTop: SPACING.md },
 });

@@ -22,7 +22,7 @@ export function MissionProgressRow({ mission, onPress }) {
           {mission.state === 'completed' ? t('sections.completed') : formatStatus(mission)}
         </Text>
         <Text variant="bodyStrong" isTabular>
-          {Math.min(mission.progress, mission.target)} / {mission.target}
+          {mission.progress} / {mission.target}
         </Text>
       </View>
       <MissionProgressBar mission={mission} />
@@ -32,6 +32,6 @@ export function MissionProgressRow({ mission, onPress }) {
 
 const styles = StyleSheet.create({
   row: { minHeight: SIZES.touchTarget, justifyContent: 'center', gap: 6 },
-  labels: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  labels: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   goal: { flex: 1 },
 });

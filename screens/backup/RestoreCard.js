@@ -38,7 +38,6 @@ export function RestoreCard() {
     <Card hasRows>
       <IconRow
         icon="folder-open"
-        color="accent"
         title={t('restore.choose')}
         subtitle={t(isReading ? 'restore.reading' : 'restore.hint')}
         onPress={chooseFile}

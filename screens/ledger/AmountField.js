@@ -4,12 +4,9 @@ import { View } from 'react-native';
 import { Text } from '../../components/base/Text.js';
 import { FieldError } from '../../components/forms/FieldError.js';
 import { ThemedTextInput } from '../../components/forms/TextField.js';
-import { SIZES, SPACING, TYPOGRAPHY } from '../../constants/theme.js';
+import { MAX_DISPLAY_FONT_SCALE, SIZES, SPACING, TYPOGRAPHY } from '../../constants/theme.js';
 import { createThemedStyles } from '../../contexts/ThemeContext.js';
 import { regroupAmountText } from '../../utils/currency.js';
-
-// The figures are already large; a greater scale would push the longest amount out of the field.
-const MAX_AMOUNT_FONT_SCALE = 1.1;
 
 /**
  * The won field `name` of a react-hook-form `control`; its value is text. Unlike TextField it is
@@ -40,7 +37,7 @@ export function AmountField({ control, name, rules, label, variant = 'display', 
           inputMode="numeric"
           enterKeyHint="done"
           placeholder="0"
-          maxFontSizeMultiplier={MAX_AMOUNT_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
           value={value}
           onChangeText={(text) => onChange(regroupAmountText(text))}
           onFocus={() => setIsFocused(true)}

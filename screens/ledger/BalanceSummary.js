@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/base/Button.js';
 import { Icon } from '../../components/base/Icon.js';
 import { Text } from '../../components/base/Text.js';
-import { SIZES, SPACING } from '../../constants/theme.js';
+import { MAX_DISPLAY_FONT_SCALE, SIZES, SPACING } from '../../constants/theme.js';
 import { sumExpenses } from '../../domain/ledger/spending.js';
 import { useBalance, useDebtLabels } from '../../hooks/useBalance.js';
 import { useCouple } from '../../hooks/useCouple.js';
@@ -12,16 +12,25 @@ import { formatKrw } from '../../utils/currency.js';
 
 function Headline({ caption, value, label = `${caption}: ${value}`, children }) {
   return (
-    <View style={styles.row}>
-      <View accessible role="summary" aria-label={label} style={styles.texts}>
-        <Text color="onPrimaryMuted" numberOfLines={2}>
-          {caption}
-        </Text>
-        <Text variant="display" color="onPrimary" isTabular numberOfLines={1} adjustsFontSizeToFit>
-          {value}
-        </Text>
+    <View>
+      <Text aria-hidden color="onPrimaryMuted" numberOfLines={2}>
+        {caption}
+      </Text>
+      <View style={styles.row}>
+        <View accessible role="summary" aria-label={label} style={styles.value}>
+          <Text
+            variant="display"
+            color="onPrimary"
+            isTabular
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+          >
+            {value}
+          </Text>
+        </View>
+        {children}
       </View>
-      {children}
     </View>
   );
 }
@@ -65,10 +74,10 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
+    alignItems: 'center',
     gap: SPACING.sm,
   },
-  texts: { flexShrink: 1 },
-  button: { paddingHorizontal: SPACING.lg },
+  // The button keeps its width beside the value, and fills the line when it wraps below it.
+  value: { flexGrow: 100, flexShrink: 1 },
+  button: { flexGrow: 1, paddingHorizontal: SPACING.lg },
 });

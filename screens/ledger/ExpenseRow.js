@@ -13,22 +13,36 @@ import { useRecord } from '../../hooks/useRecords.js';
 import { formatKrw } from '../../utils/currency.js';
 import { ROW_ICON_SIZE, ROW_TEXT_INSET } from './rowLayout.js';
 
-const SPLIT_LABEL_WIDTH = 92;
+/** A longer nickname in the split label would take the width of the memo. */
+const MAX_LABEL_NICKNAME_LENGTH = 7;
 const PLACE_PILL_HEIGHT = 24;
+
+function SplitLabel({ expense: { paidBy, splitType } }) {
+  const { t } = useTranslation('ledger');
+  const styles = useStyles();
+  const { nickname } = useMember(paidBy);
+  const namesPayer = splitType === 'payerOnly' && nickname.length <= MAX_LABEL_NICKNAME_LENGTH;
+
+  return (
+    <View style={styles.split}>
+      <Text variant="caption" color="muted">
+        {namesPayer ? t('expense.treatBy', { name: nickname }) : t(`expense.splits.${splitType}`)}
+      </Text>
+    </View>
+  );
+}
 
 function PlaceLink({ place, onPress }) {
   const styles = useStyles();
   return (
-    <View style={styles.linkLayer}>
-      <Touchable role="link" aria-label={place.name} onPress={onPress} style={styles.link}>
-        <View style={styles.pill}>
-          <Icon name="location" size={13} color="link" />
-          <Text variant="caption" color="link" numberOfLines={1} style={styles.placeName}>
-            {place.name}
-          </Text>
-        </View>
-      </Touchable>
-    </View>
+    <Touchable role="link" aria-label={place.name} onPress={onPress} style={styles.link}>
+      <View style={styles.pill}>
+        <Icon name="location" size={13} color="link" />
+        <Text variant="caption" color="link" numberOfLines={1} style={styles.placeName}>
+          {place.name}
+        </Text>
+      </View>
+    </Touchable>
   );
 }
 
@@ -54,16 +68,19 @@ export function ExpenseRow({ expense, onPress, onOpenPlace }) {
               <Text variant="itemTitle" isTabular>
                 {formatKrw(expense.amountKrw)}
               </Text>
-              <Text variant="caption" color="muted" numberOfLines={1} style={styles.split}>
-                {t(`expense.splits.${expense.splitType}`, { name: nickname })}
-              </Text>
+              {!hasPlaceLink && <SplitLabel expense={expense} />}
             </View>
           }
           onPress={onPress}
         >
           {hasPlaceLink && <View style={styles.linkSpacer} />}
         </ListRow>
-        {hasPlaceLink && <PlaceLink place={place} onPress={() => onOpenPlace(place.id)} />}
+        {hasPlaceLink && (
+          <View style={styles.linkLayer}>
+            <PlaceLink place={place} onPress={() => onOpenPlace(place.id)} />
+            <SplitLabel expense={expense} />
+          </View>
+        )}
       </View>
       <RecordSyncStatus collection="expenses" id={expense.id} style={styles.syncStatus} />
     </View>
@@ -72,16 +89,19 @@ export function ExpenseRow({ expense, onPress, onOpenPlace }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   amounts: { alignItems: 'flex-end' },
-  amountsBesideLink: { alignSelf: 'flex-start', gap: 7 },
-  split: { maxWidth: SPLIT_LABEL_WIDTH },
+  amountsBesideLink: { alignSelf: 'flex-start' },
+  split: { pointerEvents: 'none' },
   // Screen readers cannot reach a control inside a button, so the link overlays a spacer in the row.
   linkSpacer: { height: PLACE_PILL_HEIGHT + SPACING.sm },
   linkLayer: {
     position: 'absolute',
     bottom: 0,
     left: ROW_TEXT_INSET,
-    right: SPLIT_LABEL_WIDTH + SPACING.md,
+    right: 0,
     flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
   link: { flexShrink: 1, minHeight: SIZES.touchTarget, justifyContent: 'center' },

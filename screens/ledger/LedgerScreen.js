@@ -46,7 +46,7 @@ export function LedgerScreen({ navigation, route }) {
 
   const addAction = { icon: 'add', label: t('addExpense'), onPress: addExpense };
   const spendingAction = {
-    icon: 'stats-chart',
+    icon: 'stats-chart-outline',
     label: t('spending.title'),
     onPress: () => setOpenSheet('spending'),
   };
@@ -70,7 +70,11 @@ export function LedgerScreen({ navigation, route }) {
           {isDownloading ? <Skeleton /> : <EmptyLedger onAddExpense={addExpense} />}
         </ScrollContent>
       ) : (
-        <MonthList ledgerMonth={ledgerMonth} onSelectMonth={selectMonth} />
+        <MonthList
+          ledgerMonth={ledgerMonth}
+          onSelectMonth={selectMonth}
+          onAddExpense={addExpense}
+        />
       )}
       {openSheet === 'settle' && <SettleSheet onSettled={showCurrentMonth} onClose={closeSheet} />}
       {openSheet === 'spending' && (

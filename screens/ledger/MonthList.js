@@ -23,7 +23,7 @@ function MonthSummary({ ledgerMonth, onSelectMonth }) {
   const { month, previousMonth, nextMonth, expenses } = ledgerMonth;
 
   return (
-    <Card>
+    <Card style={styles.summary}>
       <View style={styles.switcher}>
         <IconButton
           icon="chevron-back"
@@ -54,7 +54,7 @@ function MonthSummary({ ledgerMonth, onSelectMonth }) {
 }
 
 /** The totals and entries of `ledgerMonth`, a result of useLedgerMonth. */
-export function MonthList({ ledgerMonth, onSelectMonth }) {
+export function MonthList({ ledgerMonth, onSelectMonth, onAddExpense }) {
   const { t } = useTranslation('ledger');
   const formatDate = useFormatDate();
   const { month, days } = ledgerMonth;
@@ -72,6 +72,12 @@ export function MonthList({ ledgerMonth, onSelectMonth }) {
           icon="calendar-clear"
           title={t('month.emptyTitle', { month: formatDate(month, 'month') })}
           message={t('month.emptyMessage')}
+          action={{
+            variant: 'secondary',
+            icon: 'add',
+            label: t('month.emptyAction'),
+            onPress: onAddExpense,
+          }}
         />
       }
       ListFooterComponent={InvitePartnerCard}
@@ -81,12 +87,12 @@ export function MonthList({ ledgerMonth, onSelectMonth }) {
 }
 
 const styles = StyleSheet.create({
+  summary: { gap: SPACING.md },
   // The margins align the arrows, not their touch targets, with the card's content.
   switcher: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginTop: -SPACING.xs,
-    marginBottom: SPACING.sm,
+    marginVertical: -SPACING.xs,
     marginHorizontal: -SPACING.md,
   },
   month: { flex: 1, alignItems: 'center' },

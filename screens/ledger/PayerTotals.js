@@ -7,11 +7,14 @@ import { useCouple } from '../../hooks/useCouple.js';
 import { formatKrw } from '../../utils/currency.js';
 import { ShareBar } from './ShareBar.js';
 
-/** How much of `expenses` each member paid. */
+/** How much of `expenses` each member paid; null when that would only repeat their total. */
 export function PayerTotals({ expenses }) {
   const { t } = useTranslation('ledger');
   const { members, formerPartnerKrw } = summarizeSpending(expenses, useCouple().couple.memberIds);
 
+  if (expenses.length === 0 || (members.length === 1 && formerPartnerKrw === 0)) {
+    return null;
+  }
   return (
     <View style={styles.container}>
       <ShareBar shares={members} formatLabel={(name) => t('paidBy', { name })} />

@@ -37,8 +37,19 @@ function DuplicateNotice({ settlementId, onUndo }) {
     <View style={styles.notice}>
       <Notice icon="copy" message={t('settlement.possibleDuplicate')}>
         <View style={styles.actions}>
-          <Button variant="text" isCompact label={t('settlement.keepBoth')} onPress={keepBoth} />
-          <Button isCompact label={t('common:actions.undo')} onPress={onUndo} />
+          <Button
+            variant="text"
+            isCompact
+            label={t('settlement.keepBoth')}
+            onPress={keepBoth}
+            style={styles.action}
+          />
+          <Button
+            isCompact
+            label={t('common:actions.undo')}
+            onPress={onUndo}
+            style={styles.action}
+          />
         </View>
       </Notice>
     </View>
@@ -88,5 +99,6 @@ const styles = StyleSheet.create({
   amounts: { alignItems: 'flex-end' },
   syncStatus: { marginLeft: ROW_TEXT_INSET },
   notice: { marginTop: SPACING.xs, marginBottom: SPACING.sm },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACING.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  action: { flexGrow: 1 },
 });

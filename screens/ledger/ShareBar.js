@@ -18,7 +18,7 @@ function Legend({ userId, amountKrw, formatLabel, textStyle }) {
   const amountLabel = formatKrw(amountKrw);
   return (
     <View accessible role="group" aria-label={`${label} ${amountLabel}`} style={styles.legend}>
-      <Text variant="caption" color="muted" numberOfLines={1} style={textStyle}>
+      <Text variant="caption" color="muted" numberOfLines={2} style={textStyle}>
         {label}
       </Text>
       <Text variant="section" isTabular style={textStyle}>
@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
   bar: { height: BAR_HEIGHT, flexDirection: 'row', gap: 3, borderRadius: RADII.pill },
   segment: { flexBasis: 0, minWidth: BAR_HEIGHT, borderRadius: RADII.pill },
   legends: { flexDirection: 'row', gap: SPACING.md },
-  legend: { flex: 1 },
+  legend: { flex: 1, justifyContent: 'flex-end' },
   rightAligned: { textAlign: 'right' },
 });

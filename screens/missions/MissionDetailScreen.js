@@ -10,7 +10,7 @@ import { canRetryMission } from '../../domain/missions.js';
 import { useDeleteRecord } from '../../hooks/useDeleteRecord.js';
 import { useMissions } from '../../hooks/useMissions.js';
 import { CountedVisits } from './CountedVisits.js';
-import { MissionCard } from './MissionCard.js';
+import { MissionOverviewCard } from './MissionOverviewCard.js';
 import { MissionRules } from './MissionRules.js';
 import { useStartMission } from './useStartMission.js';
 
@@ -71,7 +71,7 @@ export function MissionDetailScreen({ navigation, route }) {
       footer={renderNextStep()}
     >
       <ScrollContent>
-        <MissionCard mission={mission} />
+        <MissionOverviewCard mission={mission} />
         <Card hasRows>
           <MissionRules mission={mission} />
         </Card>

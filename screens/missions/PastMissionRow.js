@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../components/layout/ListRow.js';
 import { RecordSyncStatus } from '../../components/sync/RecordSyncStatus.js';
-import { SPACING } from '../../constants/theme.js';
+import { SIZES, SPACING } from '../../constants/theme.js';
 import { useMissionLabels } from '../../hooks/useMissionLabels.js';
 import { MissionIcon } from './MissionIcon.js';
 
@@ -26,7 +26,7 @@ export function PastMissionRow({ mission, action }) {
         />
         {action && <View style={styles.action}>{action}</View>}
       </View>
-      <RecordSyncStatus collection="missions" id={mission.id} />
+      <RecordSyncStatus collection="missions" id={mission.id} style={styles.syncStatus} />
     </View>
   );
 }
@@ -35,4 +35,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   row: { flexGrow: 100, flexBasis: MIN_ROW_WIDTH },
   action: { flexGrow: 1, paddingVertical: 6 },
+  syncStatus: { marginLeft: SIZES.touchTarget + SPACING.md, marginBottom: SPACING.xs },
 });

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { IconTile } from '../../components/base/IconTile.js';
-import { ListRow } from '../../components/layout/ListRow.js';
+import { IconRow } from '../../components/layout/IconRow.js';
 import { COLLECTION_TILES } from '../../constants/collectionTiles.js';
 import { CATEGORY_STYLES } from '../../constants/theme.js';
 import { useLanguage } from '../../contexts/LanguageContext.js';
@@ -22,7 +21,7 @@ function useDocumentTitle(collection, document) {
 
   const titleFormatters = {
     places: ({ name }) => name,
-    expenses: ({ amountKrw, memo }) => `${formatKrw(amountKrw)} ${memo}`.trim(),
+    expenses: ({ amountKrw, memo }) => [formatKrw(amountKrw), memo].filter(Boolean).join(' · '),
     settlements: ({ amountKrw }) => formatKrw(amountKrw),
     anniversaries: ({ title }) => title,
     missions: missionLabels.formatTitle,
@@ -34,7 +33,7 @@ function useDocumentTitle(collection, document) {
 }
 
 /**
- * A ListRow that names a document of any collection. `detail` follows its kind on the second line,
+ * A row that names a document of any collection. `detail` follows its kind on the second line,
  * and `renderTrailing(title)` returns a control that can use the title in its label.
  */
 export function DocumentRow({ collection, document, detail, renderTrailing }) {
@@ -45,8 +44,8 @@ export function DocumentRow({ collection, document, detail, renderTrailing }) {
     collection === 'places' ? CATEGORY_STYLES[document.category] : DOCUMENT_TILES[collection];
 
   return (
-    <ListRow
-      leading={<IconTile {...tile} size={40} />}
+    <IconRow
+      {...tile}
       title={title}
       subtitle={detail ? `${kind} · ${detail}` : kind}
       trailing={renderTrailing?.(title)}

@@ -26,8 +26,10 @@ export function AnniversaryFields({ control, isNew }) {
 
   return (
     <>
-      <Card style={styles.card}>
+      <Card style={isNew && styles.titleWithSuggestions}>
         <TitleField control={control} hasSuggestions={isNew} />
+      </Card>
+      <Card hasRows>
         <Controller
           control={control}
           name="date"
@@ -69,5 +71,5 @@ export function AnniversaryFields({ control, isNew }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.xs, paddingBottom: SPACING.sm },
+  titleWithSuggestions: { gap: SPACING.xs, paddingBottom: SPACING.sm },
 });

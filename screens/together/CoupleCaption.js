@@ -3,6 +3,7 @@ import { Text } from '../../components/base/Text.js';
 import { useToday } from '../../contexts/TodayContext.js';
 import { useCouple, useMember } from '../../hooks/useCouple.js';
 import { useFormatDate } from '../../hooks/useFormatDate.js';
+import { preventLineBreaks } from '../../utils/text.js';
 
 /** "Jiwoo and Minjun, since May 8, 2025", on the brand colour. */
 export function CoupleCaption({ isCentered }) {
@@ -17,8 +18,7 @@ export function CoupleCaption({ isCentered }) {
     <Text variant="caption" color="onPrimaryMuted" isCentered={isCentered}>
       {t(startDate > today ? 'caption.starting' : 'caption.since', {
         names: memberIds.length > 1 ? t('caption.names', { firstName, secondName }) : firstName,
-        // No-break spaces keep the date on one line.
-        date: formatDate(startDate, 'full').replaceAll(' ', '\u00A0'),
+        date: preventLineBreaks(formatDate(startDate, 'full')),
       })}
     </Text>
   );

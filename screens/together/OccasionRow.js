@@ -13,16 +13,21 @@ import { OccasionTile } from './OccasionTile.js';
 
 const MAX_HIGHLIGHTED_DAYS = 30;
 
-/** "D-12" before `date`, "D-Day" on it and "D+12" after it. */
+/** "D-12" before `date`, "D-Day" on it and "12 days ago" after it. */
 function Countdown({ date }) {
   const { t } = useTranslation('together');
   const dayCount = countDaysBetween(useToday(), date);
-  const isHighlighted = dayCount >= 0 && dayCount <= MAX_HIGHLIGHTED_DAYS;
-  const signedLabel = dayCount > 0 ? `D-${dayCount}` : `D+${-dayCount}`;
 
+  if (dayCount < 0) {
+    return (
+      <Text variant="caption" color="muted">
+        {t('daysAgo', { count: -dayCount })}
+      </Text>
+    );
+  }
   return (
-    <Text variant="bodyStrong" color={isHighlighted ? 'accentText' : 'muted'}>
-      {dayCount === 0 ? t('dDay') : signedLabel}
+    <Text variant="bodyStrong" color={dayCount <= MAX_HIGHLIGHTED_DAYS ? 'accentText' : 'muted'}>
+      {dayCount === 0 ? t('dDay') : `D-${dayCount}`}
     </Text>
   );
 }

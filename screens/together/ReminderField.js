@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/base/Button.js';
 import { Card } from '../../components/base/Card.js';
-import { Chip, ChipRow } from '../../components/base/Chip.js';
 import { Notice } from '../../components/base/Notice.js';
+import { SegmentedControl } from '../../components/base/SegmentedControl.js';
 import { FieldRow } from '../../components/forms/FieldRow.js';
 import { Stepper } from '../../components/forms/Stepper.js';
 import { SwitchRow } from '../../components/forms/SwitchRow.js';
@@ -77,19 +77,15 @@ export function ReminderField({ value, nextDate, onChange }) {
               onChange={onChange}
             />
           </FieldRow>
-          <View role="radiogroup" aria-label={t('reminder.daysBefore')} style={styles.presets}>
-            <ChipRow>
-              {Object.entries(PRESET_DAYS_BEFORE).map(([name, daysBefore]) => (
-                <Chip
-                  key={name}
-                  role="radio"
-                  label={t(`reminder.presets.${name}`)}
-                  isSelected={value === daysBefore}
-                  onPress={() => onChange(daysBefore)}
-                />
-              ))}
-            </ChipRow>
-          </View>
+          <SegmentedControl
+            label={t('reminder.daysBefore')}
+            options={Object.entries(PRESET_DAYS_BEFORE).map(([name, daysBefore]) => ({
+              value: daysBefore,
+              label: t(`reminder.presets.${name}`),
+            }))}
+            value={value}
+            onChange={onChange}
+          />
           <DeliveryNotice />
         </View>
       )}
@@ -98,6 +94,5 @@ export function ReminderField({ value, nextDate, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  options: { gap: SPACING.sm, paddingVertical: SPACING.xs },
-  presets: { marginHorizontal: -SPACING.lg },
+  options: { gap: SPACING.md, paddingBottom: SPACING.sm },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components/base/Text.js';
 import { CoupleAvatars } from '../../components/couple/Avatar.js';
 import { Header } from '../../components/layout/Header.js';
-import { SPACING } from '../../constants/theme.js';
+import { MAX_DISPLAY_FONT_SCALE, SPACING } from '../../constants/theme.js';
 import { useDayCount } from '../../hooks/useDayCount.js';
 import { CoupleCaption } from './CoupleCaption.js';
 
@@ -30,7 +30,7 @@ export function TogetherHeader() {
           <Text
             variant={isStacked ? 'hero' : 'display'}
             color="onPrimary"
-            maxFontSizeMultiplier={1.1}
+            maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
           >
             {dayCount > 0 ? t('dayCount', { dayCount }) : shortLabel}
           </Text>
