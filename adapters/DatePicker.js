@@ -7,11 +7,10 @@ import { Platform } from 'react-native';
 import { useAdapters } from '../contexts/AdaptersContext.js';
 import { parseCalendarDate, toCalendarDate } from '../utils/calendarDate.js';
 
-function toNativeProps({ value, minimumDate, maximumDate, onChange }) {
+function toNativeProps({ value, maximumDate, onChange }) {
   return {
     mode: 'date',
     value: parseCalendarDate(value),
-    minimumDate: minimumDate && parseCalendarDate(minimumDate),
     maximumDate: maximumDate && endOfDay(parseCalendarDate(maximumDate)),
     onValueChange: (_event, date) => onChange(toCalendarDate(date)),
   };

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has a screen reader speak each new `message`. Neither phone speaks the role `alert` by itself. */
+/** Has a screen reader speak each new `message`. Phones announce no `alert` or `dialog` role. */
 export function useAnnouncement(message) {
   useEffect(() => {
     if (message) {

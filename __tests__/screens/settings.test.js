@@ -1,6 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
-import { AccessibilityInfo } from 'react-native';
+import {
+  AccessibilityInfo,
+  DeviceEventEmitter,
+  KeyboardAvoidingView,
+  Platform,
+} from 'react-native';
 import { buildCouplePath, buildRecordPath, buildUserPath } from '../../domain/documentPaths.js';
 import { createTestAdapters } from '../support/createTestAdapters.js';
 import { COUPLE_ID, RECORD_FACTORIES, USER_ID } from '../support/recordFactories.js';
@@ -69,6 +74,24 @@ describe('the nickname', () => {
 
     expect(server.getDocument(buildUserPath(USER_ID)).nickname).toBe('Jiji');
   });
+});
+
+test('a toast appears above a keyboard that is already open', async () => {
+  const { adapters } = await openSettings();
+  const getToastLayer = () =>
+    screen.UNSAFE_getAllByType(KeyboardAvoidingView).at(-1).findByType('View');
+  fireEvent(getToastLayer(), 'layout', {
+    persist() {},
+    nativeEvent: { layout: { y: 0, height: 800 } },
+  });
+  const eventName = Platform.select({ ios: 'keyboardWillShow', android: 'keyboardDidShow' });
+  await act(async () => DeviceEventEmitter.emit(eventName, { endCoordinates: { screenY: 500 } }));
+  jest.spyOn(adapters.storage, 'multiSet').mockRejectedValueOnce(new Error('disk full'));
+
+  await saveNickname('Jiji');
+
+  expect(getToastLayer()).toHaveTextContent(/Couldn’t save/);
+  expect(getToastLayer()).toHaveStyle({ paddingBottom: 300 });
 });
 
 test('a new start date reaches the server', async () => {

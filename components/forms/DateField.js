@@ -37,8 +37,8 @@ function CalendarSheet({ title, value, onChange, onDismiss, ...limits }) {
   );
 }
 
-/** Picks a calendar date. `value`, `minimumDate` and `maximumDate` are `YYYY-MM-DD` strings. */
-export function DateField({ label, hint, error, value, onChange, minimumDate, maximumDate }) {
+/** Picks a calendar date. `value` and `maximumDate` are `YYYY-MM-DD` strings. */
+export function DateField({ label, hint, error, value, onChange, maximumDate }) {
   const { t } = useTranslation();
   const { DatePicker } = useAdapters();
   const today = useToday();
@@ -72,7 +72,6 @@ export function DateField({ label, hint, error, value, onChange, minimumDate, ma
         <Picker
           title={label}
           value={value ?? today}
-          minimumDate={minimumDate}
           maximumDate={maximumDate}
           onChange={handleChange}
           onDismiss={() => setIsOpen(false)}

@@ -6,6 +6,7 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useOverlayState } from '../../contexts/OverlayContext.js';
 import { createThemedStyles } from '../../contexts/ThemeContext.js';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { KeyboardAvoidingPage } from '../layout/KeyboardAvoidingPage.js';
 
 /**
@@ -19,6 +20,7 @@ export function ModalLayer({ label, onClose, style, children }) {
   // The portal host sets no keys, so a layer would otherwise inherit the state of the one it replaces.
   const layerKey = useId();
   useAndroidBackButton(onClose);
+  useAnnouncement(label);
 
   useEffect(() => {
     Keyboard.dismiss();

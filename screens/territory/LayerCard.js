@@ -40,5 +40,6 @@ export function LayerCard({ layer, claims }) {
 
 const styles = StyleSheet.create({
   card: { flex: 1, padding: SPACING.md },
-  map: { aspectRatio: MAP_ASPECT_RATIO, marginBottom: SPACING.xs },
+  // Without a width, Yoga counts the margin in the aspect ratio.
+  map: { width: '100%', aspectRatio: MAP_ASPECT_RATIO, marginBottom: SPACING.xs },
 });

@@ -1,4 +1,4 @@
-export function DatePicker({ label, value, minimumDate, maximumDate, isDark, onChange }) {
+export function DatePicker({ label, value, maximumDate, isDark, onChange }) {
   // Like the native calendars, this reports only complete dates within its limits.
   function handleChange({ target }) {
     if (target.validity.valid) {
@@ -13,7 +13,7 @@ export function DatePicker({ label, value, minimumDate, maximumDate, isDark, onC
       className="date-input"
       aria-label={label}
       defaultValue={value}
-      min={minimumDate ?? '1900-01-01'}
+      min="1900-01-01"
       max={maximumDate ?? '2100-12-31'}
       onChange={handleChange}
       style={{ colorScheme: isDark ? 'dark' : 'light' }}
