@@ -18,7 +18,11 @@ function createOverlayStore() {
           set(({ dialogs }) => ({ dialogs: dialogs.filter((dialog) => dialog.key !== key) }));
           resolve(result);
         }
-        set(({ dialogs }) => ({ dialogs: [...dialogs, { key, Component, props, onClose }] }));
+        set(({ dialogs, toast }) => ({
+          dialogs: [...dialogs, { key, Component, props, onClose }],
+          // On a short phone a toast covers the dialog's buttons, so a mere confirmation is hidden.
+          toast: toast?.props.action || toast?.props.isError ? toast : null,
+        }));
       }),
 
     showToast: (props) => set({ toast: { key: nextKey++, props } }),
