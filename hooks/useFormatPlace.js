@@ -3,6 +3,8 @@ import { useLanguage } from '../contexts/LanguageContext.js';
 import { formatAreaLabel, formatShortDongLabel } from '../domain/areas/areaLabels.js';
 import { useFormatDate } from './useFormatDate.js';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** Returns the formatters of a place's area. Each accepts a place abroad, whose dongCode is null. */
 export function useFormatPlace() {
   const { t } = useTranslation();
@@ -19,11 +21,17 @@ export function useFormatPlace() {
     return dongCode ? formatShortDongLabel(dongCode, language) : t('abroad');
   }
 
-  /** Formats a row's second line: "Yeonnam-dong · Jan 3", without the date for a wish. */
-  function formatPlaceSummary({ dongCode, status, visitedAt }, datePatternName) {
-    const area = formatShortPlaceArea({ dongCode });
-    return status === 'visited' ? `${area} · ${formatDate(visitedAt, datePatternName)}` : area;
+  /** Appends `detail`, which wraps as a whole, to the short label. */
+  function formatPlaceAreaWith(place, detail) {
+    return `${formatShortPlaceArea(place)} · ${detail.replaceAll(' ', NO_BREAK_SPACE)}`;
   }
 
-  return { formatPlaceArea, formatShortPlaceArea, formatPlaceSummary };
+  /** Formats a row's second line: "Yeonnam-dong · Jan 3", without the date for a wish. */
+  function formatPlaceSummary(place, datePatternName) {
+    return place.status === 'visited'
+      ? formatPlaceAreaWith(place, formatDate(place.visitedAt, datePatternName))
+      : formatShortPlaceArea(place);
+  }
+
+  return { formatPlaceArea, formatShortPlaceArea, formatPlaceAreaWith, formatPlaceSummary };
 }

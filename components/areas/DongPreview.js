@@ -1,4 +1,3 @@
-import { partition } from 'es-toolkit/array';
 import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
@@ -26,9 +25,8 @@ const DongSurroundings = memo(function DongSurroundings(props) {
   const { colors } = useTheme();
   const claims = useClaims();
   const { viewBox, unitsPerPixel, visibleBounds } = fitDongViewport(props);
-  const [claimedCodes, unclaimedCodes] = partition(listDongCodesInBounds(visibleBounds), (code) =>
-    claims.has(code),
-  );
+  const dongCodes = listDongCodesInBounds(visibleBounds);
+  const claimedCodes = dongCodes.filter((code) => claims.has(code));
   const isClaimed = claims.has(dongCode);
 
   return (
@@ -39,8 +37,8 @@ const DongSurroundings = memo(function DongSurroundings(props) {
         strokeWidth={unitsPerPixel}
         strokeLinejoin="round"
       >
-        <Path d={joinAreaPaths(unclaimedCodes)} fill={colors.tint} />
-        <Path d={joinAreaPaths(claimedCodes)} fill={colors.claimed} fillOpacity={0.32} />
+        <Path d={joinAreaPaths(dongCodes)} fill={colors.tint} />
+        <Path d={joinAreaPaths(claimedCodes)} fill={colors.claimed} fillOpacity={0.26} />
         <Path
           d={getAreaPath(dongCode)}
           fill={isClaimed ? colors.claimed : colors.surface}

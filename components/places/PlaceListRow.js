@@ -21,17 +21,15 @@ export function PlaceListRow({ place, onPress }) {
         leading={<CategoryTile category={place.category} />}
         title={place.name}
         subtitle={formatPlaceSummary(place)}
-        trailing={
-          isWish ? (
-            <Badge icon="bookmark" label={t('statuses.wish')} style={styles.badge} />
-          ) : (
-            <GradeBadge grade={place.grade} />
-          )
-        }
+        trailing={!isWish && <GradeBadge grade={place.grade} />}
         onPress={onPress}
         style={styles.row}
       >
-        {!isWish && <StarRating stars={place.stars} size={12} />}
+        {isWish ? (
+          <Badge icon="bookmark" label={t('statuses.wish')} style={styles.badge} />
+        ) : (
+          <StarRating stars={place.stars} size={12} />
+        )}
       </ListRow>
       <RecordSyncStatus collection="places" id={place.id} />
     </View>
@@ -40,5 +38,5 @@ export function PlaceListRow({ place, onPress }) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.sm },
-  badge: { alignSelf: 'center' },
+  badge: { marginTop: SPACING.xs },
 });

@@ -8,7 +8,7 @@ import { createEntryPin, createVenuePin } from './pins.js';
 const POINT_SPAN_DEGREES = 0.009;
 const AREA_MARGIN_SCALE = 1.3;
 // The height that a selection's card covers, relative to the height left above it.
-const CARD_HEIGHT_RATIOS = { area: 0.6, pin: 1.6 };
+const CARD_HEIGHT_RATIOS = { area: 0.6, pin: 2 };
 
 function selectVenue(venue) {
   return { pin: createVenuePin(venue), areaCode: venue.place.dongCode };

@@ -107,11 +107,14 @@ export function preparePlaceIndex(places) {
  * Returns up to 20 results `{ id, kind, nameKo, nameEn, dongCode, lat, lng }`: exact matches, then
  * prefixes, substrings and typos. `kind` is `place`, `michelin`, `dong`, `district` or `alias`, and
  * `id` is a place id, a Michelin id or an area code. `dongCode` is null for a district or a place
- * abroad. A venue appears once, with its `category` and `michelinId`. `places` must be immutable.
+ * abroad. A venue appears once, with its `category` and `michelinId`, and replaces that entry.
+ * `places` must be immutable.
  */
 export function searchLocations(query, { places = NO_PLACES } = {}) {
   const matches = matchQuery([getPlaceSource(places), BUNDLED_SOURCE], query);
-  return deduplicateMatches(matches)
+  const results = deduplicateMatches(matches)
     .slice(0, MAX_RESULT_COUNT)
     .map(({ source, rowIndex }) => source.buildResult(rowIndex));
+  const linkedEntryIds = new Set(results.map(({ michelinId }) => michelinId));
+  return results.filter(({ id, kind }) => kind !== 'michelin' || !linkedEntryIds.has(id));
 }

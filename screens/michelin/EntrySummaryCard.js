@@ -16,7 +16,7 @@ import { useClaims } from '../../hooks/useRecords.js';
 import { useShowOnMap } from '../../hooks/useShowOnMap.js';
 import { EntryActions } from './EntryActions.js';
 
-const MAP_HEIGHT = 180;
+const MAP_HEIGHT = 150;
 
 /** Where `entry` is, whether a visit would claim its dong, and both verdicts. `venue` is optional. */
 export function EntrySummaryCard({ entry, venue }) {

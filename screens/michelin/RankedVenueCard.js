@@ -11,27 +11,23 @@ import { StarRating } from '../../components/places/StarRating.js';
 import { RecordSyncStatus } from '../../components/sync/RecordSyncStatus.js';
 import { SPACING } from '../../constants/theme.js';
 import { findMichelinEntry } from '../../domain/michelin/michelinEntries.js';
-import { useFormatDate } from '../../hooks/useFormatDate.js';
 import { useFormatPlace } from '../../hooks/useFormatPlace.js';
 
 // Below this window width, relative to the font scale, stars beside the name would truncate it.
 const MIN_INLINE_STARS_WIDTH = 360;
-const NO_BREAK_SPACE = '\u00a0';
 
 export const RankedVenueCard = memo(function RankedVenueCard({ venue, rank }) {
   const { place, visits, stars, grade, michelinId } = venue;
-  const { t } = useTranslation('michelin');
+  const { t } = useTranslation('places');
   const navigation = useNavigation();
-  const { formatShortPlaceArea } = useFormatPlace();
-  const formatDate = useFormatDate();
+  const { formatPlaceAreaWith, formatPlaceSummary } = useFormatPlace();
   const { width, fontScale } = useWindowDimensions();
   const hasInlineStars = width / fontScale >= MIN_INLINE_STARS_WIDTH;
   const entry = findMichelinEntry(michelinId);
-  const visitLabel =
+  const summary =
     visits.length > 1
-      ? t('ours.visitCount', { count: visits.length })
-      : formatDate(place.visitedAt);
-  const areaLabel = formatShortPlaceArea(place);
+      ? formatPlaceAreaWith(place, t('history.visitCount', { count: visits.length }))
+      : formatPlaceSummary(place);
 
   return (
     <Card style={styles.card}>
@@ -57,7 +53,7 @@ export const RankedVenueCard = memo(function RankedVenueCard({ venue, rank }) {
             )}
           </View>
           <Text variant="caption" color="muted" numberOfLines={2}>
-            {areaLabel} · {visitLabel.replaceAll(' ', NO_BREAK_SPACE)}
+            {summary}
           </Text>
           {!hasInlineStars && <StarRating stars={stars} size={13} />}
         </View>

@@ -41,7 +41,7 @@ export function RealMichelinSegment({ segment, onSegmentChange }) {
         <PlacesHeader
           segment={segment}
           onSegmentChange={onSegmentChange}
-          subtitle={t('guide.edition', { year: GUIDE_YEAR })}
+          subtitle={t('guide.shortEdition', { year: GUIDE_YEAR })}
           actions={[
             { icon: 'swap-vertical', label: t('sort.title'), onPress: () => setIsSortOpen(true) },
           ]}
@@ -62,7 +62,7 @@ export function RealMichelinSegment({ segment, onSegmentChange }) {
         ListHeaderComponent={
           <>
             <EntrySortNotice sort={sort} />
-            <GuideProgress entryVenues={entryVenues} />
+            {entries.length > 0 && <GuideProgress entryVenues={entryVenues} />}
           </>
         }
         ListEmptyComponent={

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AreaTile } from '../../components/areas/AreaOutline.js';
 import { AreaStatusBadge } from '../../components/areas/AreaStatusBadge.js';
 import { Card } from '../../components/base/Card.js';
@@ -15,9 +15,11 @@ import { useClaims } from '../../hooks/useRecords.js';
 import { useShowOnMap } from '../../hooks/useShowOnMap.js';
 import { CountryLocator } from './CountryLocator.js';
 
-const TILE_SIZE = 84;
+// On a narrow phone the small size keeps a long name on one line.
+const NARROW_WINDOW_WIDTH = 360;
+const TILE_SIZES = { small: 64, large: 84 };
 /** The height of the part of the card that names the result. */
-export const RESULT_SUMMARY_HEIGHT = TILE_SIZE + 2 * SPACING.lg;
+export const RESULT_SUMMARY_HEIGHT = TILE_SIZES.large + 2 * SPACING.lg;
 
 /** The drawn dong: its outline, its name, whether it is claimed and where in Korea it lies. */
 export function ResultCard({ dongCode, onLayout }) {
@@ -26,13 +28,15 @@ export function ResultCard({ dongCode, onLayout }) {
   const language = useLanguage();
   const claims = useClaims();
   const showOnMap = useShowOnMap();
+  const { width, fontScale } = useWindowDimensions();
+  const tileSize = TILE_SIZES[width / fontScale < NARROW_WINDOW_WIDTH ? 'small' : 'large'];
   const { regionCode } = getArea(dongCode);
   const { claimedCount } = computeProgress(claims, listDongCodes(regionCode));
 
   return (
     <Card testID="roulette-result" onLayout={onLayout} style={styles.card}>
       <View style={styles.summary}>
-        <AreaTile areaCode={dongCode} size={TILE_SIZE} />
+        <AreaTile areaCode={dongCode} size={tileSize} />
         <View style={styles.names}>
           <Text role="heading" variant="heading">
             {formatAreaName(dongCode, language)}
@@ -48,7 +52,7 @@ export function ResultCard({ dongCode, onLayout }) {
         </View>
       </View>
       <ListRow
-        leading={<CountryLocator dongCode={dongCode} size={TILE_SIZE} />}
+        leading={<CountryLocator dongCode={dongCode} size={tileSize} />}
         title={t('territory:showOnMap')}
         titleColor="link"
         subtitle={t(claimedCount === 0 ? 'result.newRegion' : 'result.regionProgress', {

@@ -33,7 +33,7 @@ export const SpinRow = memo(function SpinRow({ spin, onOpen, onSave, style }) {
     <Card hasRows style={style}>
       <View style={styles.line}>
         <ListRow
-          leading={<AreaTile areaCode={spin.dongCode} size={52} />}
+          leading={<AreaTile areaCode={spin.dongCode} />}
           title={name}
           subtitle={formatAreaParents(spin.dongCode, language)}
           onPress={() => onOpen(spin)}

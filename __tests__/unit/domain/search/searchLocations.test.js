@@ -169,6 +169,12 @@ describe('places', () => {
     expect(searchIds('rooftop', visits)).toHaveLength(1);
   });
 
+  test('a place and the entry that it is linked to are one result', () => {
+    const place = createPlace({ name: '밍글스', michelinId: 'm001' });
+
+    expect(searchIds('밍글스', [place])).toEqual([place.id]);
+  });
+
   test('deleted places and wish areas are not results', () => {
     const places = [createPlace({ deleted: true }), createWish({ isWishArea: true })];
 
