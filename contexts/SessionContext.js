@@ -1,12 +1,13 @@
 import { randomUUID } from 'expo-crypto';
-import { createContext, use, useEffect, useState } from 'react';
-import { useStore } from 'zustand';
+import { createContext, use, useEffect, useLayoutEffect, useState } from 'react';
+import { createStore, useStore } from 'zustand';
 import { createBackend } from '../api/createBackend.js';
 import { createSession } from '../services/session.js';
 import { useAdapters } from './AdaptersContext.js';
 
 const SessionContext = createContext(null);
 const AccountContext = createContext(null);
+const StoreCopyContext = createContext(null);
 
 export function SessionProvider({ children }) {
   const { firebase, storage, connectivity, identityProvider, crashReporter } = useAdapters();
@@ -50,7 +51,24 @@ export function useAccount() {
   return use(AccountContext);
 }
 
+/** While `isPaused`, useAccountState in `children` keeps its last state and causes no render. */
+export function PausableAccountState({ isPaused, children }) {
+  const { store } = useAccount();
+  const [storeCopy] = useState(() => createStore(() => store.getState()));
+
+  useLayoutEffect(() => {
+    if (!isPaused) {
+      const copyState = () => storeCopy.setState(store.getState(), true);
+      copyState();
+      return store.subscribe(copyState);
+    }
+  }, [isPaused, store, storeCopy]);
+
+  return <StoreCopyContext value={storeCopy}>{children}</StoreCopyContext>;
+}
+
 /** Subscribes to the signed-in account's store. `selector` must return a stable reference. */
 export function useAccountState(selector) {
-  return useStore(useAccount().store, selector);
+  const { store } = useAccount();
+  return useStore(use(StoreCopyContext) ?? store, selector);
 }

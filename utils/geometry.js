@@ -36,3 +36,23 @@ export function areBoundsOverlapping(first, second) {
     first.north >= second.south
   );
 }
+
+export function isInBounds({ lat, lng }, { south, west, north, east }) {
+  return lat >= south && lat <= north && lng >= west && lng <= east;
+}
+
+export function areBoundsInside({ south, west, north, east }, outerBounds) {
+  return (
+    isInBounds({ lat: south, lng: west }, outerBounds) &&
+    isInBounds({ lat: north, lng: east }, outerBounds)
+  );
+}
+
+export function padBounds({ south, west, north, east }, degrees) {
+  return {
+    south: south - degrees,
+    west: west - degrees,
+    north: north + degrees,
+    east: east + degrees,
+  };
+}

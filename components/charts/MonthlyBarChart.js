@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { SIZES, SPACING } from '../../constants/theme.js';
@@ -13,18 +13,13 @@ const MIN_BAR_HEIGHT = 4;
 const BAR_WIDTH = 22;
 const MIN_COLUMN_WIDTHS = { plain: 32, touchable: SIZES.touchTarget + SPACING.xs };
 
-function MonthColumn({ month, valueLabel, minWidth, barHeight, color, showsYear, onPress }) {
+// Memoized, because measuring the chart changes the width of every column.
+const MonthBar = memo(function MonthBar({ month, valueLabel, barHeight, color, showsYear }) {
   const { colors } = useTheme();
   const formatDate = useFormatDate();
-  const Container = onPress ? Touchable : View;
-  const monthLabel = formatDate(month, 'month');
-  // Voice control needs a button's name to be its visible text.
-  const containerProps = onPress
-    ? { onPress, accessibilityHint: monthLabel }
-    : { role: 'img', 'aria-label': `${monthLabel}: ${valueLabel}` };
 
   return (
-    <Container accessible {...containerProps} style={[styles.column, { minWidth }]}>
+    <>
       <Text variant="small" color="muted" isTabular>
         {valueLabel}
       </Text>
@@ -41,6 +36,22 @@ function MonthColumn({ month, valueLabel, minWidth, barHeight, color, showsYear,
         {'\n'}
         <Text variant="smallStrong">{showsYear ? month.slice(0, 4) : ' '}</Text>
       </Text>
+    </>
+  );
+});
+
+function MonthColumn({ month, valueLabel, minWidth, onPress, ...barProps }) {
+  const formatDate = useFormatDate();
+  const Container = onPress ? Touchable : View;
+  const monthLabel = formatDate(month, 'month');
+  // Voice control needs a button's name to be its visible text.
+  const containerProps = onPress
+    ? { onPress, accessibilityHint: monthLabel }
+    : { role: 'img', 'aria-label': `${monthLabel}: ${valueLabel}` };
+
+  return (
+    <Container accessible {...containerProps} style={[styles.column, { minWidth }]}>
+      <MonthBar month={month} valueLabel={valueLabel} {...barProps} />
     </Container>
   );
 }

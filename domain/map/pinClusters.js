@@ -1,11 +1,13 @@
-import { memoize } from 'es-toolkit/function';
 import { clamp } from 'es-toolkit/math';
 import Supercluster from 'supercluster';
 import {
+  areBoundsInside,
   computeBounds,
   computeDistanceMeters,
   getBoundsCenter,
   getLongitudeScale,
+  isInBounds,
+  padBounds,
 } from '../../utils/geometry.js';
 import { createRegionAround } from '../../utils/mapRegion.js';
 import { getTileSpanDegrees, MAX_ZOOM, TILE_SIZE } from './viewport.js';
@@ -13,6 +15,8 @@ import { getTileSpanDegrees, MAX_ZOOM, TILE_SIZE } from './viewport.js';
 // Wide clusters leave the territory visible; close up, only overlapping pins are merged.
 const CLUSTER_RADIUS_POINTS = { wide: 60, close: 40 };
 const MIN_CLOSE_ZOOM = 14;
+// More than a screen's width, so that most pans reuse the index.
+const INDEX_MARGIN_TILES = 2;
 // Pins this close stay clustered at MAX_ZOOM.
 const SAME_SPOT_METERS = 18;
 const EXPANSION_MARGIN_SCALE = 2;
@@ -23,24 +27,36 @@ function toFeature(pin) {
   return { properties: pin, geometry: { type: 'Point', coordinates: [pin.lng, pin.lat] } };
 }
 
+function indexPinsAround(pins, { bounds, zoom }) {
+  const indexedBounds = padBounds(bounds, INDEX_MARGIN_TILES * getTileSpanDegrees(zoom));
+  const index = new Supercluster({
+    minZoom: zoom,
+    maxZoom: zoom,
+    radius: zoom >= MIN_CLOSE_ZOOM ? CLUSTER_RADIUS_POINTS.close : CLUSTER_RADIUS_POINTS.wide,
+    extent: TILE_SIZE,
+  }).load(pins.filter((pin) => isInBounds(pin, indexedBounds)).map(toFeature));
+  return { index, indexedBounds };
+}
+
 /**
  * Returns `listMarkers(viewport)`, which lists single pins and clusters of
- * `{ id, lat, lng, pinCount, listPins }`. A zoom level is indexed when it is first shown, so a change
- * to `pins` costs one level instead of all of them.
+ * `{ id, lat, lng, pinCount, listPins }`. It indexes only the zoom level and the surroundings of the
+ * viewport, so a change to `pins` does not cost every level and every pin.
  */
 export function createPinClusterer(pins) {
-  const features = pins.map(toFeature);
-  const getIndex = memoize((zoom) =>
-    new Supercluster({
-      minZoom: zoom,
-      maxZoom: zoom,
-      radius: zoom >= MIN_CLOSE_ZOOM ? CLUSTER_RADIUS_POINTS.close : CLUSTER_RADIUS_POINTS.wide,
-      extent: TILE_SIZE,
-    }).load(features),
-  );
+  const levelsByZoom = new Map();
 
-  return function listMarkers({ bounds: { west, south, east, north }, zoom }) {
-    const index = getIndex(zoom);
+  function getIndex(viewport) {
+    const level = levelsByZoom.get(viewport.zoom);
+    if (!level || !areBoundsInside(viewport.bounds, level.indexedBounds)) {
+      levelsByZoom.set(viewport.zoom, indexPinsAround(pins, viewport));
+    }
+    return levelsByZoom.get(viewport.zoom).index;
+  }
+
+  return function listMarkers({ bounds, zoom }) {
+    const { west, south, east, north } = bounds;
+    const index = getIndex({ bounds, zoom });
     return index.getClusters([west, south, east, north], zoom).map(({ properties, geometry }) => {
       if (!properties.cluster) {
         return properties;

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { AreaSheet } from '../../components/areas/AreaSheet.js';
@@ -10,6 +11,7 @@ import { findPressedAreaCode } from '../../domain/map/areaOverlays.js';
 import { findExpansionRegion } from '../../domain/map/pinClusters.js';
 import { getPinTarget } from '../../domain/map/pins.js';
 import { getLayerRegion } from '../../domain/map/viewport.js';
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton.js';
 import { useBottomInset } from '../../hooks/useBottomInset.js';
 import { AreaCard } from './AreaCard.js';
 import { MapCanvas } from './MapCanvas.js';
@@ -20,6 +22,12 @@ import { PinListSheet } from './PinListSheet.js';
 import { useMapCamera } from './useMapCamera.js';
 import { useMapSelection } from './useMapSelection.js';
 import { useMyLocation } from './useMyLocation.js';
+
+/** A component of its own, so that a change of focus does not render the whole screen. */
+function FocusedBackHandler({ onBack }) {
+  useAndroidBackButton(onBack, useIsFocused());
+  return null;
+}
 
 export function MapScreen() {
   const styles = useStyles();
@@ -94,6 +102,7 @@ export function MapScreen() {
         {selection?.pin && <PinCard key={selection.pin.id} pin={selection.pin} />}
         {selection && !selection.pin && <AreaCard {...selection} onPress={openSelectedArea} />}
       </View>
+      {selection && <FocusedBackHandler onBack={() => setTarget(null)} />}
       {areaSheetProps && <AreaSheet {...areaSheetProps} onClose={() => setAreaSheetProps(null)} />}
       {listedPins && (
         <PinListSheet pins={listedPins} onSelect={selectPin} onClose={() => setListedPins(null)} />

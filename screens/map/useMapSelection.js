@@ -1,10 +1,8 @@
-import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useAccountState } from '../../contexts/SessionContext.js';
 import { getSelectionRegion, resolveSelection } from '../../domain/map/selection.js';
-import { useAndroidBackButton } from '../../hooks/useAndroidBackButton.js';
-import { useVenues } from '../../hooks/useRecords.js';
-import { selectRecordsById } from '../../services/account/selectors.js';
+import { selectRecordsById, selectVenues } from '../../services/account/selectors.js';
 
 /**
  * Returns `[selection, setTarget]`. The target lives in the route's params, where useShowOnMap sets
@@ -12,10 +10,10 @@ import { selectRecordsById } from '../../services/account/selectors.js';
  */
 export function useMapSelection(moveCamera) {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const { target, shouldMoveCamera } = useRoute().params ?? {};
-  const placesById = useAccountState((state) => selectRecordsById(state, 'places'));
-  const venues = useVenues();
+  // Without a target, a change to the places must not render the whole screen.
+  const placesById = useAccountState((state) => target && selectRecordsById(state, 'places'));
+  const venues = useAccountState((state) => target && selectVenues(state));
   const selection = useMemo(
     () => resolveSelection(target, { placesById, venues }),
     [target, placesById, venues],
@@ -31,7 +29,6 @@ export function useMapSelection(moveCamera) {
     }
   });
   useEffect(() => revealSelection(), [target]);
-  useAndroidBackButton(() => setTarget(null), isFocused && selection !== null);
 
   return [selection, setTarget];
 }

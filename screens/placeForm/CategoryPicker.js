@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -10,7 +11,8 @@ import { SPACING } from '../../constants/theme.js';
 // The window width that six labelled tiles need at the default text size.
 const SINGLE_ROW_WIDTH = 360;
 
-export function CategoryPicker() {
+// Memoized, because every keystroke of the name renders the form.
+export const CategoryPicker = memo(function CategoryPicker() {
   const { t } = useTranslation('placeForm');
   const { field } = useController({ name: 'category' });
   const { width, fontScale } = useWindowDimensions();
@@ -41,7 +43,7 @@ export function CategoryPicker() {
       })}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   options: {

@@ -79,7 +79,7 @@ function PlaceForm({ mode, place, isDeleted, initialValues }) {
           ) : (
             <FixedVenueCard place={place} />
           )}
-          <VisitCard textKey={textKey} />
+          <VisitCard control={form.control} textKey={textKey} />
         </ScrollContent>
       </Screen>
     </FormProvider>

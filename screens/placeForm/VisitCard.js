@@ -1,4 +1,5 @@
-import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { memo } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/base/Card.js';
@@ -23,9 +24,9 @@ function VisitDateField() {
   );
 }
 
-export function VisitCard({ textKey }) {
+// Memoized, because every keystroke of the name renders the form.
+export const VisitCard = memo(function VisitCard({ control, textKey }) {
   const { t } = useTranslation('placeForm');
-  const { control } = useFormContext();
   const status = useWatch({ name: 'status' });
   const isWish = status === 'wish';
 
@@ -48,7 +49,7 @@ export function VisitCard({ textKey }) {
       />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, paddingTop: SPACING.md },

@@ -65,6 +65,15 @@ describe('createPinClusterer', () => {
     expect(listMarkers([createPlace(LOCATIONS.haeundae)])).toEqual([]);
   });
 
+  test('lists a pin after a long pan to it at the same zoom', () => {
+    const listViewportMarkers = createPinClusterer(createPins([createPlace(LOCATIONS.haeundae)]));
+    const panTo = (location) =>
+      listViewportMarkers(computeViewport(createRegionAround(location, 0.01), MAP_WIDTH));
+    panTo(LOCATIONS.yeonnam);
+
+    expect(panTo(LOCATIONS.haeundae)).toHaveLength(1);
+  });
+
   test('keeps the id of a cluster when a distant pin is added', () => {
     const places = [createPlace(), createPlace()];
     const [{ id: clusterId }] = listMarkers(places);
