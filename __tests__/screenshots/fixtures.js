@@ -25,7 +25,7 @@ async function listSeriousViolations(page) {
 /** Browsers have no font scale, so this overrides the inline sizes that the Text component sets. */
 function buildFontScaleCss(fontScale) {
   const buildRule = (property, pixels) =>
-    `[style*="Pretendard"][style*="${property}: ${pixels}px"] { ${property}: ${pixels * fontScale}px !important; }`;
+    `:not(text)[style*="Pretendard"][style*="${property}: ${pixels}px"] { ${property}: ${pixels * fontScale}px !important; }`;
   return Object.values(TYPOGRAPHY)
     .flatMap(({ fontSize, lineHeight = fontSize }) => [
       buildRule('font-size', fontSize),

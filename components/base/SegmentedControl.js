@@ -15,12 +15,19 @@ const VARIANT_COLORS = {
   },
 };
 
+/** Two options share the width equally; more take the width that their labels need. */
+function getSegmentStyle(label, optionCount) {
+  if (optionCount === 2) {
+    return styles.equalSegment;
+  }
+  // Shrinking a one-word label would break it inside the word.
+  return label.includes(' ') ? styles.wrappingSegment : styles.fittedSegment;
+}
+
 /** `options` is a list of `{ value, label }`; `variant` is `surface` or `header`. */
 export function SegmentedControl({ label, options, value, onChange, variant = 'surface', style }) {
   const { colors } = useTheme();
   const { track, thumb, selected, idle } = VARIANT_COLORS[variant];
-  // Two options share the width equally; more take the width that their labels need.
-  const segmentStyle = options.length === 2 ? styles.equalSegment : styles.fittedSegment;
 
   return (
     <TabList aria-label={label} style={[styles.track, { backgroundColor: colors[track] }, style]}>
@@ -33,7 +40,7 @@ export function SegmentedControl({ label, options, value, onChange, variant = 's
             aria-selected={isSelected}
             isRepeatable
             onPress={() => onChange(option.value)}
-            style={[styles.segment, segmentStyle]}
+            style={[styles.segment, getSegmentStyle(option.label, options.length)]}
           >
             <View style={[styles.thumb, isSelected && { backgroundColor: colors[thumb] }]}>
               <Text variant="captionStrong" color={isSelected ? selected : idle} isCentered>
@@ -51,7 +58,8 @@ const styles = StyleSheet.create({
   track: { flexDirection: 'row', paddingHorizontal: SPACING.xs, borderRadius: RADII.button },
   segment: { minHeight: SIZES.touchTarget, paddingVertical: SPACING.xs },
   equalSegment: { flex: 1 },
-  fittedSegment: { flexGrow: 1, flexShrink: 1 },
+  fittedSegment: { flexGrow: 1 },
+  wrappingSegment: { flexGrow: 1, flexShrink: 1 },
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useLanguage } from '../../contexts/LanguageContext.js';
 import {
   formatAreaLabel,
@@ -8,7 +7,6 @@ import {
 } from '../../domain/areas/areaLabels.js';
 import { findMichelinEntry } from '../../domain/michelin/michelinEntries.js';
 import { AreaTile } from '../areas/AreaOutline.js';
-import { Badge } from '../base/Badge.js';
 import { IconTile } from '../base/IconTile.js';
 import { ListRow } from '../layout/ListRow.js';
 import { CategoryTile } from '../places/CategoryTile.js';
@@ -28,6 +26,9 @@ function formatSubtitle({ id, kind, dongCode }, t, language) {
     return formatAreaParents(id, language);
   }
   const areaLabel = dongCode ? formatAreaLabel(dongCode, language) : t('common:abroad');
+  if (kind === 'place') {
+    return `${t('ourPlace')} · ${areaLabel}`;
+  }
   return kind === 'michelin'
     ? `${t(`common:distinctions.${findMichelinEntry(id).distinction}`)} · ${areaLabel}`
     : areaLabel;
@@ -42,12 +43,7 @@ export function LocationResultRow({ result, onSelect }) {
       leading={<ResultTile result={result} />}
       title={getLocalizedName(result, language)}
       subtitle={formatSubtitle(result, t, language)}
-      trailing={result.kind === 'place' && <Badge label={t('ourPlace')} style={styles.badge} />}
       onPress={() => onSelect(result)}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  badge: { alignSelf: 'center' },
-});

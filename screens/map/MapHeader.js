@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../components/base/Icon.js';
 import { Text } from '../../components/base/Text.js';
@@ -11,6 +11,7 @@ import { SyncBanner } from '../../components/sync/SyncBanner.js';
 import { SPACING } from '../../constants/theme.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
 import { useDayCount } from '../../hooks/useDayCount.js';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow.js';
 import { CounterCard } from './CounterCard.js';
 import { FloatingPill } from './FloatingPill.js';
 
@@ -38,8 +39,7 @@ export function MapHeader({ layer, onLayerChange }) {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const { shortLabel } = useDayCount();
-  const { width, fontScale } = useWindowDimensions();
-  const hasRoomForPrompt = width / fontScale >= MIN_PROMPT_WINDOW_WIDTH;
+  const hasRoomForPrompt = !useIsNarrowWindow(MIN_PROMPT_WINDOW_WIDTH);
 
   return (
     <View style={[styles.header, { paddingTop: top + SPACING.sm }]}>

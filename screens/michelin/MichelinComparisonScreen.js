@@ -79,7 +79,7 @@ export function MichelinComparisonScreen({ navigation }) {
         <Header
           exit="back"
           title={t('comparison.title')}
-          subtitle={t('guide.edition', { year: GUIDE_YEAR })}
+          subtitle={t('guide.shortEdition', { year: GUIDE_YEAR })}
         />
       }
     >

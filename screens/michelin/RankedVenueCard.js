@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/base/Card.js';
 import { Text } from '../../components/base/Text.js';
 import { Touchable } from '../../components/base/Touchable.js';
@@ -12,17 +12,15 @@ import { RecordSyncStatus } from '../../components/sync/RecordSyncStatus.js';
 import { SPACING } from '../../constants/theme.js';
 import { findMichelinEntry } from '../../domain/michelin/michelinEntries.js';
 import { useFormatPlace } from '../../hooks/useFormatPlace.js';
-
-// Below this window width, relative to the font scale, stars beside the name would truncate it.
-const MIN_INLINE_STARS_WIDTH = 360;
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow.js';
 
 export const RankedVenueCard = memo(function RankedVenueCard({ venue, rank }) {
   const { place, visits, stars, grade, michelinId } = venue;
   const { t } = useTranslation('places');
   const navigation = useNavigation();
   const { formatPlaceAreaWith, formatPlaceSummary } = useFormatPlace();
-  const { width, fontScale } = useWindowDimensions();
-  const hasInlineStars = width / fontScale >= MIN_INLINE_STARS_WIDTH;
+  // In a narrow window, stars beside the name would truncate it.
+  const hasInlineStars = !useIsNarrowWindow();
   const entry = findMichelinEntry(michelinId);
   const summary =
     visits.length > 1
@@ -46,18 +44,16 @@ export const RankedVenueCard = memo(function RankedVenueCard({ venue, rank }) {
             {entry && (
               <DistinctionBadge distinction={entry.distinction} size={14} showsLabel={false} />
             )}
-            {hasInlineStars && (
-              <View style={styles.inlineStars}>
-                <StarRating stars={stars} size={13} />
-              </View>
-            )}
+            <View style={styles.rating}>
+              {hasInlineStars && <StarRating stars={stars} size={13} />}
+              <GradeBadge grade={grade} />
+            </View>
           </View>
           <Text variant="caption" color="muted" numberOfLines={2}>
             {summary}
           </Text>
           {!hasInlineStars && <StarRating stars={stars} size={13} />}
         </View>
-        <GradeBadge grade={grade} />
       </Touchable>
       <RecordSyncStatus collection="places" id={place.id} style={styles.syncStatus} />
     </Card>
@@ -71,6 +67,6 @@ const styles = StyleSheet.create({
   body: { flex: 1, gap: 1 },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   name: { flexShrink: 1 },
-  inlineStars: { marginLeft: 'auto' },
+  rating: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginLeft: 'auto' },
   syncStatus: { marginHorizontal: SPACING.md, marginBottom: SPACING.md },
 });

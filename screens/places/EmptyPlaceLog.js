@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { fitLayerViewport, TerritoryMap } from '../../components/areas/TerritoryMap.js';
@@ -6,6 +7,7 @@ import { EmptyState } from '../../components/layout/EmptyState.js';
 import { ScrollContent } from '../../components/layout/ScrollContent.js';
 import { Skeleton } from '../../components/layout/Skeleton.js';
 import { PlacePin } from '../../components/places/PlacePin.js';
+import { useTheme } from '../../contexts/ThemeContext.js';
 import { useIsDownloading } from '../../hooks/useSyncState.js';
 
 // On a short phone the small size keeps the button above the tab bar.
@@ -21,13 +23,16 @@ const DECORATIVE_PINS = [
 ];
 
 function PinnedSeoulIllustration({ status }) {
+  const { colors } = useTheme();
+  // The default fill is meant for a card, and fades into the page.
+  const palette = useMemo(() => ({ unclaimed: `${colors.claimed}40` }), [colors]);
   const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const { pinScale, ...frame } = ILLUSTRATION_SIZES[isShortWindow ? 'small' : 'large'];
   const { toPixels } = fitLayerViewport('seoul', frame);
 
   return (
     <View>
-      <TerritoryMap layer="seoul" {...frame} />
+      <TerritoryMap layer="seoul" palette={palette} {...frame} />
       {DECORATIVE_PINS.map(({ category, fullSize, isMain, ...location }) => {
         const size = fullSize * pinScale;
         const { x, y } = toPixels(location);

@@ -4,12 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/base/Button.js';
 import { SPACING } from '../../constants/theme.js';
 import { findWishArea } from '../../domain/wishArea.js';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow.js';
 import { useRecords } from '../../hooks/useRecords.js';
 
 /** Spins again, or saves the drawn dong. A dong that is already a wish opens that wish instead. */
 export function ResultActions({ dongCode, onSpin, onSave }) {
   const { t } = useTranslation('roulette');
   const navigation = useNavigation();
+  const hasIcons = !useIsNarrowWindow();
   const wishArea = findWishArea(dongCode, useRecords('places'));
   const openWish = () => navigation.navigate('PlaceDetail', { placeId: wishArea.id });
 
@@ -17,13 +19,13 @@ export function ResultActions({ dongCode, onSpin, onSave }) {
     <View style={styles.actions}>
       <Button
         variant="secondary"
-        icon="refresh"
+        icon={hasIcons && 'refresh'}
         label={t('spinAgain')}
         onPress={onSpin}
         style={styles.action}
       />
       <Button
-        icon={wishArea ? 'bookmark' : 'bookmark-outline'}
+        icon={hasIcons && (wishArea ? 'bookmark' : 'bookmark-outline')}
         label={t(wishArea ? 'save.open' : 'save.action')}
         onPress={wishArea ? openWish : onSave}
         style={styles.action}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AreaTile } from '../../components/areas/AreaOutline.js';
 import { AreaStatusBadge } from '../../components/areas/AreaStatusBadge.js';
 import { Card } from '../../components/base/Card.js';
@@ -11,14 +11,14 @@ import { createThemedStyles } from '../../contexts/ThemeContext.js';
 import { getArea, listDongCodes } from '../../domain/areas/areaCatalog.js';
 import { formatAreaName, formatAreaParents } from '../../domain/areas/areaLabels.js';
 import { computeProgress } from '../../domain/claims.js';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow.js';
 import { useClaims } from '../../hooks/useRecords.js';
 import { useShowOnMap } from '../../hooks/useShowOnMap.js';
 import { CountryLocator } from './CountryLocator.js';
 
 // On a narrow phone the small size keeps a long name on one line.
-const NARROW_WINDOW_WIDTH = 360;
 const TILE_SIZES = { small: 64, large: 84 };
-/** The height of the part of the card that names the result. */
+/** The height of the part of the card that names the result, at the default font size. */
 export const RESULT_SUMMARY_HEIGHT = TILE_SIZES.large + 2 * SPACING.lg;
 
 /** The drawn dong: its outline, its name, whether it is claimed and where in Korea it lies. */
@@ -28,8 +28,7 @@ export function ResultCard({ dongCode, onLayout }) {
   const language = useLanguage();
   const claims = useClaims();
   const showOnMap = useShowOnMap();
-  const { width, fontScale } = useWindowDimensions();
-  const tileSize = TILE_SIZES[width / fontScale < NARROW_WINDOW_WIDTH ? 'small' : 'large'];
+  const tileSize = TILE_SIZES[useIsNarrowWindow() ? 'small' : 'large'];
   const { regionCode } = getArea(dongCode);
   const { claimedCount } = computeProgress(claims, listDongCodes(regionCode));
 

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/base/Button.js';
 import { Text } from '../../components/base/Text.js';
 import { Header } from '../../components/layout/Header.js';
@@ -33,6 +33,7 @@ function RouletteHeader({ regionCode, onOpenHistory }) {
 
 /** On a short screen the result appears below the viewport, so this scrolls its name into view. */
 function useResultScrolling() {
+  const { fontScale } = useWindowDimensions();
   const scrollRef = useRef(null);
   const viewportHeightRef = useRef(0);
 
@@ -41,7 +42,8 @@ function useResultScrolling() {
   }
 
   function handleResultLayout({ nativeEvent }) {
-    const overflow = nativeEvent.layout.y + RESULT_SUMMARY_HEIGHT - viewportHeightRef.current;
+    const overflow =
+      nativeEvent.layout.y + RESULT_SUMMARY_HEIGHT * fontScale - viewportHeightRef.current;
     if (overflow > 0) {
       scrollRef.current.scrollTo({ y: overflow });
     }
