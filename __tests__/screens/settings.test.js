@@ -120,6 +120,17 @@ test('choosing a theme applies it to native UI', async () => {
   expect(adapters.appearance.setTheme).toHaveBeenLastCalledWith('dark');
 });
 
+test('the dark theme darkens the street map only on iOS', async () => {
+  await openSettings();
+
+  await pressControl(/Theme/);
+  await pressControl(/Dark/, 'radio');
+
+  const expectedStyle = Platform.select({ ios: 'dark', android: 'light' });
+  const map = screen.getByTestId('territory-map', { includeHiddenElements: true });
+  expect(map).toHaveProp('userInterfaceStyle', expectedStyle);
+});
+
 test('blocked location access links to the system settings', async () => {
   const adapters = createTestAdapters();
   adapters.location.getPermissionStatus.mockResolvedValue('blocked');

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '../../contexts/AdaptersContext.js';
 import { EmptyState } from '../layout/EmptyState.js';
+import { useMapTheme } from './useMapTheme.js';
 
 // These events of the map's children bubble to its onPress. On iOS every polygon sends one.
 const CHILD_PRESS_ACTIONS = ['marker-press', 'polygon-press'];
@@ -10,6 +11,7 @@ const CHILD_PRESS_ACTIONS = ['marker-press', 'polygon-press'];
 export function BaseMap({ onPress, ...props }) {
   const { t } = useTranslation();
   const { MapView, isAvailable } = useAdapters().maps;
+  const { isDark } = useMapTheme();
 
   function handlePress(event) {
     if (!CHILD_PRESS_ACTIONS.includes(event.nativeEvent.action)) {
@@ -30,8 +32,7 @@ export function BaseMap({ onPress, ...props }) {
   }
   return (
     <MapView
-      // Google's map has no dependable dark style inside Korea.
-      userInterfaceStyle="light"
+      userInterfaceStyle={isDark ? 'dark' : 'light'}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}

@@ -1,7 +1,7 @@
 import { memo } from 'react';
+import { useMapTheme } from '../../components/map/useMapTheme.js';
 import { CLAIM_OPACITIES } from '../../constants/theme.js';
 import { useAdapters } from '../../contexts/AdaptersContext.js';
-import { useTheme } from '../../contexts/ThemeContext.js';
 import { getShadeStep } from '../../domain/claims.js';
 import {
   isStreetZoom,
@@ -30,7 +30,7 @@ const AreaPolygons = memo(function AreaPolygons({ areaCode, ...props }) {
 
 /** Shades the claimed areas of `viewport` by visit count, and outlines the others. */
 export const AreaOverlays = memo(function AreaOverlays({ layer, viewport }) {
-  const { colors } = useTheme();
+  const { colors } = useMapTheme();
   const claims = useOverlayInput(useClaims());
   const opacityScale = FILL_OPACITY_SCALES[isStreetZoom(viewport.zoom) ? 'street' : 'overview'];
   const stylesByStep = CLAIM_OPACITIES.map((opacity, step) => ({
@@ -50,7 +50,7 @@ export const AreaOverlays = memo(function AreaOverlays({ layer, viewport }) {
 });
 
 export function SelectedAreaOutline({ areaCode }) {
-  const { colors } = useTheme();
+  const { colors } = useMapTheme();
   return (
     // The key keeps a native polygon from being reused for another geometry.
     <AreaPolygons

@@ -20,7 +20,7 @@ export const MAP_HEADER_HEIGHT = 160;
 
 const MIN_PROMPT_WINDOW_WIDTH = 375;
 
-/** The native map is light in both themes, so the status bar needs the theme's own background. */
+/** Android's map is light in both themes, so the status bar needs the theme's own background. */
 function StatusBarScrim({ height }) {
   const { colors, isDark } = useTheme();
   return (
