@@ -141,6 +141,15 @@ describe('an invite', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  test('announces no partner before their nickname has arrived', async () => {
+    const { server } = await renderInvite();
+
+    seedFakeCouple(server, { members: [USER], couple: { memberIds: [USER_ID, 'new-partner'] } });
+    await advanceTime();
+
+    expect(screen.queryByText(/are paired/)).toBeNull();
+  });
+
   test('is replaced by the map when the partner joins', async () => {
     const { server } = await renderInvite();
 
