@@ -59,6 +59,8 @@ export const test = endToEndTest.extend({
       for (const colorScheme of ['dark', 'light']) {
         const variant = `${project.name}-${colorScheme}`;
         await page.emulateMedia({ colorScheme });
+        // The page learns of the new theme only at its next frame.
+        await page.evaluate(() => new Promise(requestAnimationFrame));
         await page.waitForTimeout(LAYOUT_DELAY_MS);
         await page.screenshot({ path: `build/screenshots/${variant}/${name}.png` });
         if (AUDITED_VARIANTS.includes(variant)) {
