@@ -3,7 +3,7 @@
 import { isPastRetention } from './retention.js';
 
 // A server stamp precedes its commit, so a write can become visible after a later-stamped one.
-export const OVERLAP_MS = 10_000;
+const OVERLAP_MS = 10_000;
 
 /**
  * Returns whether the whole collection must be read, because deletions may have been purged. A

@@ -28,6 +28,16 @@ function getBalanceLabel() {
   return screen.getByRole('summary').props['aria-label'];
 }
 
+test('shows an expense that arrived while another tab was selected', async () => {
+  const { server } = await openLedger();
+  await pressControl('Together', 'tab');
+  await receivePartnerWrite(server, 'expenses', dinner);
+
+  await pressControl('Ledger', 'tab');
+
+  expect(screen.getByRole('button', { name: /Dinner/ })).toBeOnTheScreen();
+});
+
 describe('the list', () => {
   const taxi = createExpense({
     memo: 'Taxi',

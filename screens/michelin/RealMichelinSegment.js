@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { startTransition, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ListContent } from '../../components/layout/ListContent.js';
@@ -22,10 +22,9 @@ import { useEntrySort } from './useEntrySort.js';
 
 export function RealMichelinSegment({ segment, onSegmentChange }) {
   const { t } = useTranslation('michelin');
-  const [typedQuery, setTypedQuery] = useState('');
+  const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(NO_ENTRY_FILTERS);
   const [isSortOpen, setIsSortOpen] = useState(false);
-  const query = useDeferredValue(typedQuery);
   const sort = useEntrySort();
   const entryVenues = useEntryVenues();
   const entries = useMemo(() => {
@@ -46,7 +45,7 @@ export function RealMichelinSegment({ segment, onSegmentChange }) {
             { icon: 'swap-vertical', label: t('sort.title'), onPress: () => setIsSortOpen(true) },
           ]}
           searchLabel={t('guide.search')}
-          onChangeQuery={setTypedQuery}
+          onChangeQuery={(text) => startTransition(() => setQuery(text))}
         />
       }
     >

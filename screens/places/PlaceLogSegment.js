@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { startTransition, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/layout/Screen.js';
 import { OptionSheet } from '../../components/overlays/OptionSheet.js';
@@ -45,7 +45,7 @@ function SortSheet({ status, ...sheetProps }) {
 export function PlaceLogSegment({ segment, onSegmentChange }) {
   const { t } = useTranslation('places');
   const placesByStatus = usePlacesByStatus();
-  const [typedQuery, setTypedQuery] = useState('');
+  const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
   const [sortOrders, setSortOrders] = useState({ visited: 'date', wish: 'date' });
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
@@ -56,7 +56,7 @@ export function PlaceLogSegment({ segment, onSegmentChange }) {
     sortOrder: sortOrders[status],
     category: filters.category,
     grade: status === 'visited' ? filters.grade : null,
-    query: useDeferredValue(typedQuery),
+    query,
   };
   const items = useListItems(placesByStatus[status], view);
   const hasPlaces = placesByStatus[status].length > 0;
@@ -80,7 +80,7 @@ export function PlaceLogSegment({ segment, onSegmentChange }) {
           }
           actions={hasPlaces ? [sortAction] : []}
           searchLabel={t('search.label')}
-          onChangeQuery={setTypedQuery}
+          onChangeQuery={(text) => startTransition(() => setQuery(text))}
         />
       }
     >
