@@ -27,6 +27,17 @@ test('a template becomes an active mission with its days left', async () => {
   expect(screen.getByText('16 days left')).toBeOnTheScreen();
 });
 
+test('the celebration of a goal that was already reached hides the start toast', async () => {
+  await openMissions({ places: [createPlace(), createPlace(LOCATIONS.mangwon)] });
+  await pressControl(/^2 new dongs/);
+
+  await pressControl('Start mission');
+  await advanceTime(COMPLETION_DELAY_MS);
+
+  expect(screen.getByText(CELEBRATION_TITLE)).toBeOnTheScreen();
+  expect(screen.queryByText('Mission started', { includeHiddenElements: true })).toBeNull();
+});
+
 test('a solo user creates and completes a manual mission while offline', async () => {
   const { adapters } = await openMissions({}, { members: [USER] });
   await pressControl('New mission');

@@ -91,7 +91,7 @@ test('ledger with long text and a former partner', async ({ openPhone, captureSc
   const { page, getControl } = await openLedger({ openPhone, t }, couple);
   await getControl('ledger:settle.action').waitFor();
   await captureScreen(page, 'ledger-long-names');
-  await page.getByRole('link').scrollIntoViewIfNeeded();
+  await page.getByRole('link').evaluate((link) => link.scrollIntoView({ block: 'center' }));
   await captureScreen(page, 'ledger-duplicate');
 
   await page.getByText(CONCERT.memo).click();

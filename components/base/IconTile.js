@@ -2,10 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext.js';
 import { Icon } from './Icon.js';
 
-/** An icon on a rounded square. `color` is the name of a theme colour or a six-digit hex value. */
-export function IconTile({ icon, color = 'link', size = 44, isFilled }) {
+/** An icon on a rounded square. Each colour is the name of a theme colour or a six-digit hex value. */
+export function IconTile({ icon, color = 'link', colorOnDark = color, size = 44, isFilled }) {
   const { colors, isDark } = useTheme();
-  const hexColor = colors[color] ?? color;
+  const themedColor = isDark && !isFilled ? colorOnDark : color;
+  const hexColor = colors[themedColor] ?? themedColor;
   const tintAlpha = isDark ? '33' : '21';
   const backgroundColor = isFilled ? hexColor : hexColor + tintAlpha;
 

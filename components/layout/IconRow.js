@@ -4,10 +4,10 @@ import { ListRow } from './ListRow.js';
 const TILE_SIZE = 40;
 
 /** A ListRow that starts with an IconTile. As a button, it ends with `trailing` or a chevron. */
-export function IconRow({ icon, color, ...rowProps }) {
+export function IconRow({ icon, color, colorOnDark, ...rowProps }) {
   return (
     <ListRow
-      leading={<IconTile icon={icon} color={color} size={TILE_SIZE} />}
+      leading={<IconTile icon={icon} color={color} colorOnDark={colorOnDark} size={TILE_SIZE} />}
       hasChevron={Boolean(rowProps.onPress) && !rowProps.trailing}
       {...rowProps}
     />

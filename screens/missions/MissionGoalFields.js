@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/base/Button.js';
 import { Card } from '../../components/base/Card.js';
-import { IconTile } from '../../components/base/IconTile.js';
 import { Text } from '../../components/base/Text.js';
 import { TextField } from '../../components/forms/TextField.js';
 import { ListRow } from '../../components/layout/ListRow.js';
@@ -15,7 +14,7 @@ import { SPACING } from '../../constants/theme.js';
 import { parseTarget } from '../../domain/missions/missionForm.js';
 import { findMissionTemplate } from '../../domain/missions/templates.js';
 import { useMissionLabels } from '../../hooks/useMissionLabels.js';
-import { GOAL_STYLES, MissionIcon } from './MissionIcon.js';
+import { MissionIcon } from './MissionIcon.js';
 
 function TypeField({ control }) {
   const { t } = useTranslation('missions');
@@ -26,9 +25,9 @@ function TypeField({ control }) {
     value: type,
     label: t(`types.${type}.label`),
     description: t(`types.${type}.rule`),
-    ...GOAL_STYLES[type],
+    leading: <MissionIcon mission={{ type }} />,
   });
-  const { label, description, icon, color } = buildOption(field.value);
+  const { label, description, leading } = buildOption(field.value);
 
   return (
     <View>
@@ -37,7 +36,7 @@ function TypeField({ control }) {
       </Text>
       <ListRow
         aria-label={`${t('form.type')}: ${label}. ${description}`}
-        leading={<IconTile icon={icon} color={color} />}
+        leading={leading}
         title={label}
         subtitle={description}
         hasChevron

@@ -5,13 +5,13 @@ import { CATEGORY_STYLES, GRADE_COLORS, RADII } from '../../constants/theme.js';
 import { findMissionTemplate } from '../../domain/missions/templates.js';
 
 /** The IconTile props of every mission type and every template goal. */
-export const GOAL_STYLES = {
+const GOAL_STYLES = {
   newDongs: { icon: 'flag', color: 'accent' },
-  newRegions: { icon: 'train', color: CATEGORY_STYLES.travel.color },
+  newRegions: { ...CATEGORY_STYLES.travel, icon: 'train' },
   visits: { icon: 'heart', color: 'accent' },
-  wishCompleted: { icon: 'bookmark', color: CATEGORY_STYLES.activity.color },
+  wishCompleted: { ...CATEGORY_STYLES.activity, icon: 'bookmark' },
   custom: { icon: 'sparkles', color: 'claimed' },
-  cooking: { icon: 'flame', color: CATEGORY_STYLES.restaurant.color },
+  cooking: { ...CATEGORY_STYLES.restaurant, icon: 'flame' },
   walks: { icon: 'moon', color: 'claimed' },
 };
 
@@ -28,8 +28,9 @@ export function MissionIcon({ mission: { templateId, type, state }, size = 44 })
   if (state === 'completed') {
     return <Trophy size={size} />;
   }
-  const { icon, color } = GOAL_STYLES[findMissionTemplate(templateId)?.goal ?? type];
-  return <IconTile icon={icon} color={state === 'expired' ? 'muted' : color} size={size} />;
+  const goalStyle = GOAL_STYLES[findMissionTemplate(templateId)?.goal ?? type];
+  const tileProps = state === 'expired' ? { icon: goalStyle.icon, color: 'muted' } : goalStyle;
+  return <IconTile {...tileProps} size={size} />;
 }
 
 const styles = StyleSheet.create({

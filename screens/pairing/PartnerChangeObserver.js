@@ -17,8 +17,8 @@ function useSetRemindersEnabled() {
 }
 
 /**
- * Announces a new partner, or that the partner left. The membership that this phone last showed is
- * stored, so a change made while the app was closed is announced too.
+ * Announces a new partner, or that the partner left, and turns reminders on or off. The membership
+ * that this phone last showed is stored, so a change made while the app was closed counts too.
  */
 export function PartnerChangeObserver() {
   const { userId, partnerId, couple } = useCouple();
