@@ -73,7 +73,7 @@ export const expenseFields = {
   memo: createOptionalTextSchema(MAX_MEMO_LENGTH),
 };
 
-export const settlementFields = {
+const settlementFields = {
   fromUser: idSchema,
   toUser: idSchema,
   amountKrw: z.int().min(1).max(MAX_SETTLEMENT_KRW),

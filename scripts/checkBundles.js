@@ -12,20 +12,20 @@ function checkBundle(platform) {
   const directory = path.join(OUTPUT_DIRECTORY, '_expo/static/js', platform);
   const bundlePath = path.join(
     directory,
-    readdirSync(directory).find((name) => name.endsWith('.hbc')),
+    readdirSync(directory).find((name) => !name.endsWith('.map')),
   );
-  const bytecode = readFileSync(bundlePath);
+  const bundle = readFileSync(bundlePath);
   const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
 
   const findings = [
     ...sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source)),
-    ...DEVELOPMENT_STRINGS.filter((text) => bytecode.includes(text)),
+    ...DEVELOPMENT_STRINGS.filter((text) => bundle.includes(text)),
   ];
   if (findings.length > 0) {
     throw new Error(`the ${platform} bundle contains development code: ${findings.join(', ')}`);
   }
   console.log(
-    `${platform}: ${sources.length} modules, ${bytecode.length} bytes of bytecode, no development code`,
+    `${platform}: ${sources.length} modules, ${bundle.length} bytes, no development code`,
   );
 }
 
