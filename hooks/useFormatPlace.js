@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../contexts/LanguageContext.js';
 import { formatAreaLabel, formatShortDongLabel } from '../domain/areas/areaLabels.js';
+import { preventLineBreaks } from '../utils/text.js';
 import { useFormatDate } from './useFormatDate.js';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 /** Returns the formatters of a place's area. Each accepts a place abroad, whose dongCode is null. */
 export function useFormatPlace() {
@@ -23,7 +22,7 @@ export function useFormatPlace() {
 
   /** Appends `detail`, which wraps as a whole, to the short label. */
   function formatPlaceAreaWith(place, detail) {
-    return `${formatShortPlaceArea(place)} · ${detail.replaceAll(' ', NO_BREAK_SPACE)}`;
+    return `${formatShortPlaceArea(place)} · ${preventLineBreaks(detail)}`;
   }
 
   /** Formats a row's second line: "Yeonnam-dong · Jan 3", without the date for a wish. */

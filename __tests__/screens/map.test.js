@@ -2,7 +2,6 @@ import { screen, within } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { View } from 'react-native';
 import Supercluster from 'supercluster';
-import { buildRecordPath } from '../../domain/documentPaths.js';
 import { getLayerRegion } from '../../domain/map/viewport.js';
 import { findMichelinEntry } from '../../domain/michelin/michelinEntries.js';
 import { createSeoulPlaces } from '../support/createSeoulPlaces.js';
@@ -14,8 +13,9 @@ import {
   pressMap,
   pressMarker,
 } from '../support/mapEvents.js';
-import { COUPLE_ID, createPlace, createWish, LOCATIONS } from '../support/recordFactories.js';
-import { advanceTime, enterText, pressControl, renderApp } from '../support/renderApp.js';
+import { createPlace, createWish, LOCATIONS } from '../support/recordFactories.js';
+import { enterText, pressControl, renderApp } from '../support/renderApp.js';
+import { receivePartnerWrite } from '../support/screenActions.js';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -27,12 +27,6 @@ const PLACE_NAME = 'Rooftop pour-over';
 
 function renderMap(places = [], adapters) {
   return renderApp({ records: { places }, adapters });
-}
-
-async function receiveEdit(server, place, changes) {
-  const editedPlace = { ...place, ...changes, updatedAt: place.updatedAt + 1 };
-  server.setDocument(buildRecordPath(COUPLE_ID, 'places', place.id), editedPlace);
-  await advanceTime();
 }
 
 async function saveVisit(location, buttonName = 'Save place') {
@@ -63,7 +57,7 @@ describe('claims', () => {
       const place = createPlace(fields);
       const { server } = await renderMap([place]);
 
-      await receiveEdit(server, place, changes);
+      await receivePartnerWrite(server, 'places', { ...place, ...changes });
 
       expect(listShadedAreaCodes()).toEqual(expectedCodes);
       expect(screen.getByText(expectedCount)).toBeOnTheScreen();
@@ -93,7 +87,7 @@ describe('claims', () => {
   test('a downloaded visit is not celebrated', async () => {
     const { server } = await renderMap();
 
-    await receiveEdit(server, createPlace());
+    await receivePartnerWrite(server, 'places', createPlace());
 
     expect(screen.getByText('1 / 467')).toBeOnTheScreen();
     expect(screen.queryByText(/is ours/)).toBeNull();
@@ -108,7 +102,11 @@ describe('rendering cost', () => {
     const { server } = await renderMap(createSeoulPlaces(100), adapters);
     Overlay.mockClear();
 
-    await receiveEdit(server, createPlace({ ...cheongdam, venueId: 'new-venue' }));
+    await receivePartnerWrite(
+      server,
+      'places',
+      createPlace({ ...cheongdam, venueId: 'new-venue' }),
+    );
 
     const renderedIds = Overlay.mock.calls.map(([props]) => props.testID ?? props.identifier);
     expect(renderedIds).toEqual([`claimed-area-${cheongdam.dongCode}`, 'new-venue']);
@@ -227,7 +225,7 @@ describe('cards and sheets', () => {
     const { server } = await renderMap([place]);
     await pressMarker(PLACE_NAME);
 
-    await receiveEdit(server, place, { deleted: true });
+    await receivePartnerWrite(server, 'places', { ...place, deleted: true });
 
     expect(screen.getByText('Where next?')).toBeOnTheScreen();
   });
@@ -277,7 +275,7 @@ describe('Territory', () => {
     const place = createPlace();
     const { server } = await renderTerritory([place]);
 
-    await receiveEdit(server, place, { visitedAt: '2025-03-02' });
+    await receivePartnerWrite(server, 'places', { ...place, visitedAt: '2025-03-02' });
 
     expect(screen.getByText('Mapo-gu · first visit Mar 2, 2025')).toBeOnTheScreen();
     expect(screen.getByLabelText('March 2025: 1')).toBeOnTheScreen();

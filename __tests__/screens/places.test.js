@@ -1,22 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
-import { buildRecordPath } from '../../domain/documentPaths.js';
 import { listServerPlaces, selectSearchResult } from '../support/placeScreens.js';
-import {
-  COUPLE_ID,
-  createPlace,
-  createWish,
-  LOCATIONS,
-  PARTNER_ID,
-} from '../support/recordFactories.js';
-import {
-  advanceTime,
-  enterText,
-  pickDate,
-  pressControl,
-  renderApp,
-  TODAY,
-} from '../support/renderApp.js';
+import { createPlace, createWish, LOCATIONS, PARTNER_ID } from '../support/recordFactories.js';
+import { enterText, pickDate, pressControl, renderApp, TODAY } from '../support/renderApp.js';
+import { receivePartnerWrite } from '../support/screenActions.js';
 
 async function openPlacesTab(places) {
   const app = await renderApp({ records: { places } });
@@ -32,12 +19,6 @@ async function openDetail(places, rowName = new RegExp(places[0].name)) {
   }
   await pressControl(rowName);
   return app;
-}
-
-async function editAsPartner(server, place, changes) {
-  const document = { ...place, ...changes, updatedAt: Date.now(), updatedBy: PARTNER_ID };
-  server.setDocument(buildRecordPath(COUPLE_ID, 'places', place.id), document);
-  await advanceTime();
 }
 
 describe('the list', () => {
@@ -137,7 +118,7 @@ describe('the detail', () => {
     const place = createPlace();
     const { server } = await openDetail([place]);
 
-    await editAsPartner(server, place, { deleted: true });
+    await receivePartnerWrite(server, 'places', { ...place, deleted: true });
 
     expect(screen.getByText('This place was deleted')).toBeOnTheScreen();
   });
@@ -237,7 +218,7 @@ describe('editing', () => {
     await pressControl('Edit');
     await enterText('Name', 'Cellar');
 
-    await editAsPartner(server, place, partnerChanges);
+    await receivePartnerWrite(server, 'places', { ...place, ...partnerChanges });
     await pressControl('Save changes');
 
     expect(listServerPlaces(server)).toMatchObject([{ name: 'Cellar', ...expectedFields }]);

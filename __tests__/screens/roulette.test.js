@@ -3,10 +3,9 @@ import * as Haptics from 'expo-haptics';
 import { Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { listDongCodes } from '../../domain/areas/areaCatalog.js';
-import { buildCollectionPath } from '../../domain/documentPaths.js';
 import { SPIN_DURATION_MS } from '../../domain/rouletteWheel.js';
+import { listServerRecords } from '../support/placeScreens.js';
 import {
-  COUPLE_ID,
   createPlace,
   createSpin,
   createWish,
@@ -41,12 +40,6 @@ async function finishSpin() {
 
 function getResult() {
   return within(screen.getByTestId('roulette-result'));
-}
-
-function listServerRecords(server, collection) {
-  return [...server.versions]
-    .filter(([path]) => path.startsWith(buildCollectionPath(COUPLE_ID, collection)))
-    .map(([, { document }]) => document);
 }
 
 test('a solo user gets a dong, its region and its claim status while offline', async () => {

@@ -50,6 +50,7 @@ test('Michelin with a history', async ({ openPhone, captureScreen, t }) => {
 
   await pressControl(page, t('actions.search'));
   await page.getByLabel(t('michelin:guide.search')).fill('zzzz');
+  await page.getByText(t('places:noMatch.title')).waitFor();
   await captureScreen(page, 'michelin-noMatches');
 });
 

@@ -55,6 +55,7 @@ test('place lists and detail', async ({ openPhone, captureScreen, t }) => {
   await captureScreen(page, 'places-wishlist');
   await pressControl('actions.search');
   await page.getByRole('searchbox').fill('Atlantis');
+  await page.getByText(t('places:noMatch.title')).waitFor();
   await captureScreen(page, 'places-noMatch');
   await page.getByRole('searchbox').fill('Evett');
   await openRow('Evett');
@@ -83,6 +84,7 @@ test('the first place', async ({ openPhone, captureScreen, t }) => {
   await pressControl('places:statuses.visited', 'tab');
   await page.context().setOffline(true);
   await pressControl('placeForm:saveAndAddAnother');
+  await page.getByText(t('placeForm:nearby'), { exact: true }).waitFor();
   await captureScreen(page, 'placeForm-addAnother');
   await page.getByRole('button', { name: 'Rooftop pour-over' }).click();
   await captureScreen(page, 'placeForm-revisit');

@@ -1,10 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime } from './renderApp.js';
 
-/** Lists the places that `server` has received, in the order of their creation. */
+/** Lists the records of `collection` that `server` has received, in the order of their creation. */
+export function listServerRecords(server, collection) {
+  const paths = [...server.versions.keys()].filter((path) => path.includes(`/${collection}/`));
+  return paths.map(server.getDocument);
+}
+
 export function listServerPlaces(server) {
-  const placePaths = [...server.versions.keys()].filter((path) => path.includes('/places/'));
-  return placePaths.map(server.getDocument);
+  return listServerRecords(server, 'places');
 }
 
 /** Searches the open location picker and presses the first result that starts with `query`. */

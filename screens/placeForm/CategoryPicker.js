@@ -1,22 +1,19 @@
 import { memo } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/base/Text.js';
 import { Touchable } from '../../components/base/Touchable.js';
 import { CategoryTile } from '../../components/places/CategoryTile.js';
 import { PLACE_CATEGORIES } from '../../constants/records.js';
 import { SPACING } from '../../constants/theme.js';
-
-// The window width that six labelled tiles need at the default text size.
-const SINGLE_ROW_WIDTH = 360;
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow.js';
 
 // Memoized, because every keystroke of the name renders the form.
 export const CategoryPicker = memo(function CategoryPicker() {
   const { t } = useTranslation('placeForm');
   const { field } = useController({ name: 'category' });
-  const { width, fontScale } = useWindowDimensions();
-  const isSingleRow = width >= SINGLE_ROW_WIDTH * fontScale;
+  const isSingleRow = !useIsNarrowWindow();
 
   return (
     <View role="radiogroup" aria-label={t('fields.category')} style={styles.options}>

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/base/Card.js';
-import { IconTile } from '../../components/base/IconTile.js';
 import { Notice } from '../../components/base/Notice.js';
-import { ListRow } from '../../components/layout/ListRow.js';
+import { IconRow } from '../../components/layout/IconRow.js';
 import { DELETED_RETENTION_DAYS } from '../../constants/limits.js';
 import { useLanguage } from '../../contexts/LanguageContext.js';
 import { useShowToast } from '../../contexts/OverlayContext.js';
@@ -14,8 +13,6 @@ import { useAsyncAction, useShowError } from '../../hooks/useAsyncAction.js';
 import { useConfirm } from '../../hooks/useConfirm.js';
 import { useDeleteRecord } from '../../hooks/useDeleteRecord.js';
 import { useClaims } from '../../hooks/useRecords.js';
-
-const ICON_SIZE = 40;
 
 /** Returns a Notice that names the claims that only `place` holds, or null when it holds none. */
 function useClaimLossNotice(place) {
@@ -56,11 +53,7 @@ function MoveToWishlistRow({ place }) {
   });
 
   return (
-    <ListRow
-      leading={<IconTile icon="bookmark" size={ICON_SIZE} />}
-      title={t('move.action')}
-      onPress={moveToWishlist}
-    />
+    <IconRow icon="bookmark" hasChevron={false} title={t('move.action')} onPress={moveToWishlist} />
   );
 }
 
@@ -85,8 +78,10 @@ function DeleteRow({ place, venue }) {
   }
 
   return (
-    <ListRow
-      leading={<IconTile icon="trash" color="danger" size={ICON_SIZE} />}
+    <IconRow
+      icon="trash"
+      color="danger"
+      hasChevron={false}
       title={t('common:actions.delete')}
       titleColor="danger"
       onPress={deletePlace}

@@ -17,6 +17,7 @@ import { useMember } from '../../hooks/useCouple.js';
 import { useFormatDate } from '../../hooks/useFormatDate.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { toCalendarDate } from '../../utils/calendarDate.js';
+import { preventLineBreaks } from '../../utils/text.js';
 
 /** A card for a past spin: the dong, who spun it and when, and a button for its wish. */
 export const SpinRow = memo(function SpinRow({ spin, onOpen, onSave, style }) {
@@ -42,7 +43,7 @@ export const SpinRow = memo(function SpinRow({ spin, onOpen, onSave, style }) {
           <View style={styles.author}>
             <Avatar userId={spin.spunBy} size={18} />
             <Text variant="small" color="muted" style={styles.flexible}>
-              {nickname} · {formatDate(toCalendarDate(spin.spunAt))}
+              {nickname} · {preventLineBreaks(formatDate(toCalendarDate(spin.spunAt)))}
             </Text>
           </View>
         </ListRow>

@@ -15,11 +15,11 @@
   user-select: none;
 }
 .map-dark {
-  --sea: #0d1733;
+  --sea: #14234a;
   --abroad: #0d0a1e;
   --land: #100c24;
   --seoul: #191436;
-  --boundary: #28224d;
+  --boundary: #332c60;
   --label: #aba6d3;
 }
 .map > svg {

@@ -49,10 +49,15 @@ test.each(['MINGLES', '밍그', 'ㅁㄱㅅ', 'korean cheongdam', '강남구 한�
   },
 );
 
-test('cuisines are listed once each, most common first', () => {
+test('cuisines are listed most common first', () => {
   const names = listCuisines().map(({ nameKo }) => nameKo);
 
   expect(names.slice(0, 2)).toEqual(['컨템퍼러리', '한식']);
+});
+
+test('cuisines are listed once each', () => {
+  const names = listCuisines().map(({ nameKo }) => nameKo);
+
   expect(new Set(names).size).toBe(names.length);
 });
 
