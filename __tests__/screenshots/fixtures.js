@@ -22,6 +22,12 @@ async function listSeriousViolations(page) {
     );
 }
 
+/** Resolves after the next frame, which is when the page learns of the change. */
+async function setColorScheme(page, colorScheme) {
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+}
+
 /** Browsers have no font scale, so this overrides the inline sizes that the Text component sets. */
 function buildFontScaleCss(fontScale) {
   const buildRule = (property, pixels) =>
@@ -56,17 +62,17 @@ export const test = endToEndTest.extend({
       if (fontScale !== 1) {
         await page.addStyleTag({ content: buildFontScaleCss(fontScale) });
       }
-      for (const colorScheme of ['dark', 'light']) {
+      // Light comes first, because a page that is still rendering can miss a theme change.
+      for (const colorScheme of ['light', 'dark']) {
         const variant = `${project.name}-${colorScheme}`;
-        await page.emulateMedia({ colorScheme });
-        // The page learns of the new theme only at its next frame.
-        await page.evaluate(() => new Promise(requestAnimationFrame));
+        await setColorScheme(page, colorScheme);
         await page.waitForTimeout(LAYOUT_DELAY_MS);
         await page.screenshot({ path: `build/screenshots/${variant}/${name}.png` });
         if (AUDITED_VARIANTS.includes(variant)) {
           expect.soft(await listSeriousViolations(page), `axe violations in ${name}`).toEqual([]);
         }
       }
+      await setColorScheme(page, 'light');
     });
   },
 });

@@ -12,4 +12,15 @@ test('location search', async ({ openPhone, captureScreen, t }) => {
   await captureScreen(page, 'search-places');
   await page.getByRole('searchbox').fill('zzzzzz');
   await captureScreen(page, 'search-noResults');
+
+  await page.evaluate(() => {
+    // The failure is deliberate, so its report must not fail the scene.
+    console.error = console.info;
+    window.String.prototype.normalize = () => {
+      throw new Error('normalize is unavailable');
+    };
+  });
+  await page.getByRole('searchbox').fill('yeonnam');
+  await page.getByText(t('search:unavailable')).waitFor();
+  await captureScreen(page, 'search-failed');
 });
