@@ -1,17 +1,22 @@
 import { compareVisits, isVisit, isWish } from './visits.js';
 
+const compareNewestFirst = (first, second) => compareVisits(second, first);
+const hasStars = (place) => place.stars !== null;
+const hasGrade = (place) => place.grade !== null;
+const hasMichelinId = (place) => place.michelinId !== null;
+
 /** Returns the venue of `places`, which are not deleted, in the format of groupVenues. */
 export function describeVenue(venueId, places) {
-  const visits = places.filter(isVisit).sort((first, second) => compareVisits(second, first));
+  const visits = places.filter(isVisit).sort(compareNewestFirst);
   const wish = places.find(isWish) ?? null;
   return {
     venueId,
     visits,
     wish,
     place: visits[0] ?? wish,
-    stars: visits.find((visit) => visit.stars !== null)?.stars ?? null,
-    grade: visits.find((visit) => visit.grade !== null)?.grade ?? null,
-    michelinId: places.find((place) => place.michelinId !== null)?.michelinId ?? null,
+    stars: visits.find(hasStars)?.stars ?? null,
+    grade: visits.find(hasGrade)?.grade ?? null,
+    michelinId: places.find(hasMichelinId)?.michelinId ?? null,
   };
 }
 

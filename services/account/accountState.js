@@ -24,6 +24,13 @@ export function createAccountStore(userId) {
   }));
 }
 
+// `new Map(map)` allocates a pair per entry, which takes twice as long on Hermes.
+function copyMap(map) {
+  const copy = new Map();
+  map?.forEach((value, key) => copy.set(key, value));
+  return copy;
+}
+
 /**
  * Returns the `documents` and `outbox` that result from a Map of path to entry, or to null for a
  * removal. A Map that does not change keeps its identity, so an acknowledgement recomputes nothing.
@@ -34,7 +41,7 @@ export function applyEntryChanges(state, entriesByPath) {
 
   function getWritableCollection(collectionPath) {
     if (documents[collectionPath] === state.documents[collectionPath]) {
-      documents[collectionPath] = new Map(state.documents[collectionPath]);
+      documents[collectionPath] = copyMap(state.documents[collectionPath]);
     }
     return documents[collectionPath];
   }
