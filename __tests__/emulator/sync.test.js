@@ -1,5 +1,5 @@
+import { createTestIdToken } from '../../dev/common/testLogins.js';
 import { adminFirestore } from '../../dev/sampleData/emulatorAdmin.js';
-import { createTestIdToken } from '../../dev/shared/testLogins.js';
 import { buildRecordPath, buildUserPath } from '../../domain/documentPaths.js';
 import { selectFailedCount } from '../../services/account/selectors.js';
 import { createPlace } from '../support/recordFactories.js';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { App } from '../../App.js';
-import { connectEmulators } from '../shared/connectEmulators.js';
-import { consoleCrashReporter } from '../shared/consoleCrashReporter.js';
-import { testIdentityProvider, TestLoginChooser } from '../shared/TestLoginChooser.js';
+import { connectEmulators } from '../common/connectEmulators.js';
+import { consoleCrashReporter } from '../common/consoleCrashReporter.js';
+import { testIdentityProvider, TestLoginChooser } from '../common/TestLoginChooser.js';
 import { MapView } from './map/MapView.js';
 import { Marker, Polygon } from './map/overlays.js';
 import { appearance } from './standIns/appearance.js';

@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { readEmulatorAddress } from '../shared/emulatorSettings.js';
+import { readEmulatorAddress } from '../common/emulatorSettings.js';
 
 export const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { execa } from 'execa';
 import which from 'which';
-import { getEmulatorSettings } from '../shared/emulatorSettings.js';
+import { getEmulatorSettings } from '../common/emulatorSettings.js';
 import { HOST } from './environment.js';
 
 const MIN_JAVA_VERSION = 17;

@@ -1,7 +1,7 @@
 // Usage: node dev/launcher/startDevelopment.js browser|phone
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { LOOPBACK_HOST } from '../shared/emulatorSettings.js';
+import { LOOPBACK_HOST } from '../common/emulatorSettings.js';
 import { HOST, PREVIEW_PORT, ROOT_DIRECTORY } from './environment.js';
 import { runWithEmulators } from './runWithEmulators.js';
 

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { mapValues, once } from 'es-toolkit';
 import { execa } from 'execa';
 import deploymentConfig from '../../firebase.json' with { type: 'json' };
-import { getEmulatorSettings } from '../shared/emulatorSettings.js';
+import { getEmulatorSettings } from '../common/emulatorSettings.js';
 import { HOST, OFFLINE_VARIABLES, ROOT_DIRECTORY } from './environment.js';
 
 const READY_MESSAGE = 'All emulators ready';

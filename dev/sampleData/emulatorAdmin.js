@@ -2,7 +2,7 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { getEmulatorSettings, readEmulatorAddress } from '../shared/emulatorSettings.js';
+import { getEmulatorSettings, readEmulatorAddress } from '../common/emulatorSettings.js';
 
 const { host, previewPort } = readEmulatorAddress(process.env);
 const { projectId, ports } = getEmulatorSettings(previewPort);

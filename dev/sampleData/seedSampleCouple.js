@@ -1,6 +1,6 @@
 // Creates the sample couple in the running emulators, unless an earlier run already has.
 import { addCalendarDays, toCalendarDate } from '../../utils/calendarDate.js';
-import { SAMPLE_LOGINS } from '../shared/testLogins.js';
+import { SAMPLE_LOGINS } from '../common/testLogins.js';
 import { buildSampleRecords, SAMPLE_HISTORY_DAYS } from './buildSampleRecords.js';
 import { adminAuth } from './emulatorAdmin.js';
 import { seedCouple } from './seedCouple.js';

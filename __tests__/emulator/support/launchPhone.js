@@ -7,9 +7,9 @@ import { disableNetwork, getFirestore, setLogLevel } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import { createBackend } from '../../../api/createBackend.js';
 import { FUNCTIONS_REGION } from '../../../constants/backend.js';
-import { connectEmulators } from '../../../dev/shared/connectEmulators.js';
-import { readEmulatorAddress } from '../../../dev/shared/emulatorSettings.js';
-import { createTestIdToken } from '../../../dev/shared/testLogins.js';
+import { connectEmulators } from '../../../dev/common/connectEmulators.js';
+import { readEmulatorAddress } from '../../../dev/common/emulatorSettings.js';
+import { createTestIdToken } from '../../../dev/common/testLogins.js';
 import {
   selectCoupleId,
   selectIsDownloading,
@@ -45,7 +45,14 @@ function hasDownloaded(state) {
  */
 export async function launchPhone(
   login,
-  { storage = createMemoryStorage(), isOnline = true, getNowMs = Date.now, overrideBackend, reportError, downloadTimeoutMs },
+  {
+    storage = createMemoryStorage(),
+    isOnline = true,
+    getNowMs = Date.now,
+    overrideBackend,
+    reportError,
+    downloadTimeoutMs,
+  },
 ) {
   const firebase = connectEmulators(createFirebase, readEmulatorAddress(process.env));
   const backend = createBackend(firebase);
@@ -74,7 +81,8 @@ export async function launchPhone(
     listRecords: (collection) => selectRecords(phone.getState(), collection),
     getRecord: (collection, id) => selectRecordsById(phone.getState(), collection).get(id),
     flushOutbox: () => flushOutbox(phone.account.store),
-    waitForDownload: () => waitUntil(() => phone.account && hasDownloaded(phone.getState()), downloadTimeoutMs),
+    waitForDownload: () =>
+      waitUntil(() => phone.account && hasDownloaded(phone.getState()), downloadTimeoutMs),
 
     async goOffline() {
       await disableNetwork(firebase.firestore);

@@ -12,7 +12,7 @@ import {
   setDoc,
   setLogLevel,
 } from 'firebase/firestore/lite';
-import { getEmulatorSettings, readEmulatorAddress } from '../../../dev/shared/emulatorSettings.js';
+import { getEmulatorSettings, readEmulatorAddress } from '../../../dev/common/emulatorSettings.js';
 import { buildCouplePath, buildRecordPath } from '../../../domain/documentPaths.js';
 import { PARTNER_ID, RECORD_FACTORIES, USER_ID } from '../../support/recordFactories.js';
 
