@@ -65,11 +65,9 @@ export function findFuzzyMatches(source, term) {
     candidates.map(({ text }) => text),
     { threshold, includeScore: true, ignoreFieldNorm: true, isCaseSensitive: true },
   );
-  return fuse
-    .search(term.nameKey)
-    .map(({ refIndex, score }) => ({
-      source,
-      rowIndex: candidates[refIndex].rowIndex,
-      rank: score,
-    }));
+  return fuse.search(term.nameKey).map(({ refIndex, score }) => ({
+    source,
+    rowIndex: candidates[refIndex].rowIndex,
+    rank: score,
+  }));
 }
