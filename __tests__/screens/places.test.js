@@ -29,6 +29,15 @@ describe('the list', () => {
     createWish({ name: 'Seaside', grade: 'A', stars: 4, ...LOCATIONS.haeundae }),
   ];
 
+  test('the header shows no counts while records are still arriving', async () => {
+    await renderApp({ couple: { jobId: 'unfinished-job' } });
+
+    await pressControl('Places', 'tab');
+
+    expect(screen.getByText('Getting your records')).toBeOnTheScreen();
+    expect(screen.queryByText('Nothing logged yet')).toBeNull();
+  });
+
   test('the empty wishlist opens the form as a wish', async () => {
     await openPlacesTab([]);
     await pressControl('Wishlist', 'tab');

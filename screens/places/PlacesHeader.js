@@ -5,6 +5,7 @@ import { SegmentedControl } from '../../components/base/SegmentedControl.js';
 import { SearchField } from '../../components/forms/SearchField.js';
 import { Header } from '../../components/layout/Header.js';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton.js';
+import { useIsDownloading } from '../../hooks/useSyncState.js';
 
 const SEGMENTS = ['visited', 'wishlist', 'ourMichelin', 'realMichelin'];
 
@@ -18,6 +19,7 @@ export function PlacesHeader({
   searchLabel,
 }) {
   const { t } = useTranslation('places');
+  const isDownloading = useIsDownloading();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
 
   function closeSearch() {
@@ -34,7 +36,7 @@ export function PlacesHeader({
   return (
     <Header
       title={t('common:tabs.Places')}
-      subtitle={subtitle}
+      subtitle={isDownloading ? t('sync:summary.downloading.title') : subtitle}
       actions={onChangeQuery ? [...actions, searchAction] : actions}
     >
       {isSearchOpen && <SearchField autoFocus label={searchLabel} onChangeQuery={onChangeQuery} />}
