@@ -10,6 +10,8 @@ export const MAX_ZOOM = 18;
 // is larger because Google's region excludes the strips that `mapPadding` reserves.
 const OVERSCAN = { horizontal: 1.5, vertical: 2.5 };
 const LAYER_MARGIN_SCALE = 1.01;
+// On a short phone the map's buttons would otherwise cover Jeju.
+const SOUTH_MARGIN_DEGREES = { seoul: 0, korea: 1.4 };
 // The height of a pin's card, with room for the pin above it.
 const CARD_CLEARANCE_POINTS = 250;
 
@@ -38,7 +40,9 @@ export function computeViewport(region, width) {
 
 /** Returns the map region that shows all of the `seoul` or `korea` layer. */
 export function getLayerRegion(layer) {
-  return convertBoundsToRegion(getLayerBounds(layer), LAYER_MARGIN_SCALE);
+  const bounds = getLayerBounds(layer);
+  const south = bounds.south - SOUTH_MARGIN_DEGREES[layer];
+  return convertBoundsToRegion({ ...bounds, south }, LAYER_MARGIN_SCALE);
 }
 
 /** Returns `region` panned until a card no longer covers `lat`, or null if none would. */
