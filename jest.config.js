@@ -37,7 +37,10 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/__tests__/{screens,adapters}/**/*.test.js'],
-    setupFilesAfterEnv: ['<rootDir>/__tests__/support/mockNativeModules.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/__tests__/support/limitStackTraces.js',
+      '<rootDir>/__tests__/support/mockNativeModules.js',
+    ],
   };
 }
 
