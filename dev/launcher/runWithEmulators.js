@@ -9,6 +9,7 @@ import { startEmulators } from './startEmulators.js';
  */
 export async function runWithEmulators({ previewPort, dataDirectory }, task) {
   await checkPrerequisites(previewPort);
+  console.log('Starting the Firebase emulators…');
 
   const controller = new AbortController();
   const emulators = startEmulators({ previewPort, dataDirectory });

@@ -3,6 +3,7 @@
 // other ports than `npm run dev`, so both can run at once.
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import sirv from 'sirv';
 import { HOST, PREVIEW_PORT, ROOT_DIRECTORY } from './environment.js';
@@ -19,6 +20,8 @@ await runWithEmulators({ previewPort }, async ({ runCommand, emulatorsReady }) =
   await runCommand('expo', [
     'export',
     '--platform=web',
+    // Metro would otherwise use one worker on a machine with two cores.
+    `--max-workers=${availableParallelism()}`,
     `--output-dir=${OUTPUT_DIRECTORY}`,
     'dev/browser',
   ]);

@@ -21,7 +21,6 @@ if (existsSync(settingsPath)) {
   process.loadEnvFile(settingsPath);
 }
 
-console.log('Starting the Firebase emulators…');
 await runWithEmulators(
   { previewPort: PREVIEW_PORT, dataDirectory: path.join(ROOT_DIRECTORY, '.emulator-data') },
   async ({ runCommand, emulatorsReady }) => {

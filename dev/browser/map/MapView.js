@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useTheme } from '../../../contexts/ThemeContext.js';
 import { toCoordinate } from '../../../utils/mapRegion.js';
 import { getFrame, getLocationAt } from './camera.js';
+import { DokdoDot } from './DokdoDot.js';
 import { LabelLayer } from './LabelLayer.js';
 import { LandLayer } from './LandLayer.js';
 import { MarkerLayerContext, UserLocationMarker } from './overlays.js';
@@ -62,6 +63,7 @@ export function MapView({
                 {showsUserLocation && <UserLocationMarker />}
               </MarkerLayerContext>
             </g>
+            <DokdoDot camera={view.camera} />
             <LabelLayer
               view={view}
               frame={getFrame(view.size, cameraProps.mapPadding)}
