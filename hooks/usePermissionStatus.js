@@ -1,11 +1,11 @@
-import { memoize } from 'es-toolkit/function';
 import { useCallback, useEffect } from 'react';
 import { createStore, useStore } from 'zustand';
 import { useAdapters } from '../contexts/AdaptersContext.js';
+import { memoizeWeakly } from '../utils/memoizeWeakly.js';
 import { useOnForeground } from './useOnForeground.js';
 
 // One store per adapter, so that a request from one component updates all the others.
-const getStatusStore = memoize(() => createStore(() => null), { cache: new WeakMap() });
+const getStatusStore = memoizeWeakly(() => createStore(() => null));
 
 /**
  * Returns `{ status, requestPermission }` for the location or notifications adapter. `status` is

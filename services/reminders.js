@@ -1,7 +1,7 @@
 import { difference } from 'es-toolkit/array';
-import { memoize } from 'es-toolkit/function';
 import { isEqual } from 'es-toolkit/predicate';
 import { listFutureReminders } from '../domain/reminders.js';
+import { memoizeWeakly } from '../utils/memoizeWeakly.js';
 import { createTaskQueue } from '../utils/taskQueue.js';
 import { formatOccasionTiming, formatOccasionTitle } from './occasionText.js';
 
@@ -52,4 +52,4 @@ function createReminderScheduler(notifications) {
 }
 
 /** Returns the one scheduler of the `notifications` adapter. Its calls run in order. */
-export const getReminderScheduler = memoize(createReminderScheduler, { cache: new WeakMap() });
+export const getReminderScheduler = memoizeWeakly(createReminderScheduler);

@@ -1,4 +1,5 @@
 import { memoize } from 'es-toolkit/function';
+import { memoizeWeakly } from '../../utils/memoizeWeakly.js';
 import { getArea } from '../areas/areaCatalog.js';
 import { toSearchKeys, toWordKeys } from '../search/searchKey.js';
 
@@ -27,17 +28,14 @@ const getAreaSearchText = memoize((dongCode) => {
     .join(FIELD_SEPARATOR);
 });
 
-const listSearchTexts = memoize(
-  (places) => {
-    const nameKeys = toSearchKeys(places.map(({ name }) => name));
-    const noteKeys = toSearchKeys(places.map(({ note }) => note));
-    return places.map(({ dongCode }, index) => {
-      const areaText = dongCode ? getAreaSearchText(dongCode) : '';
-      return [nameKeys[index], noteKeys[index], areaText].join(FIELD_SEPARATOR);
-    });
-  },
-  { cache: new WeakMap() },
-);
+const listSearchTexts = memoizeWeakly((places) => {
+  const nameKeys = toSearchKeys(places.map(({ name }) => name));
+  const noteKeys = toSearchKeys(places.map(({ note }) => note));
+  return places.map(({ dongCode }, index) => {
+    const areaText = dongCode ? getAreaSearchText(dongCode) : '';
+    return [nameKeys[index], noteKeys[index], areaText].join(FIELD_SEPARATOR);
+  });
+});
 
 /**
  * Keeps the places that pass `filters` and have every word of `query` in name, note or area.

@@ -1,9 +1,10 @@
 // A source is a list of searchable rows: `{ rank, maxResultCount, getTable(keyType),
 // isInArea(rowIndex, areaCode), getDeduplicationKey(rowIndex), buildResult(rowIndex) }`.
 // Among equally good matches, those of the source with the lower rank come first.
-import { memoize, once } from 'es-toolkit/function';
+import { once } from 'es-toolkit/function';
 import aliases from '../../data/areaAliases.json' with { type: 'json' };
 import searchIndex from '../../data/generated/searchIndex.json' with { type: 'json' };
+import { memoizeWeakly } from '../../utils/memoizeWeakly.js';
 import { getArea } from '../areas/areaCatalog.js';
 import { findMichelinEntry } from '../michelin/michelinEntries.js';
 import { buildKeyTable } from './keyTable.js';
@@ -70,4 +71,4 @@ function createPlaceSource(allPlaces) {
 }
 
 /** Returns the source of the couple's `places`, which is indexed once per array. */
-export const getPlaceSource = memoize(createPlaceSource, { cache: new WeakMap() });
+export const getPlaceSource = memoizeWeakly(createPlaceSource);

@@ -1,5 +1,4 @@
 // Each selector returns the same reference until its own inputs change.
-import { memoize } from 'es-toolkit/function';
 import { COLLECTIONS } from '../../constants/records.js';
 import { computeClaims } from '../../domain/claims.js';
 import {
@@ -9,12 +8,9 @@ import {
   USERS_PATH,
 } from '../../domain/documentPaths.js';
 import { groupVenues } from '../../domain/venues.js';
+import { memoizeWeakly } from '../../utils/memoizeWeakly.js';
 
 const NO_DOCUMENTS = new Map();
-
-function memoizeWeakly(compute) {
-  return memoize(compute, { cache: new WeakMap() });
-}
 
 const listLiveRecords = memoizeWeakly((recordsById) =>
   Array.from(recordsById.values()).filter((record) => !record.deleted),
